@@ -1,0 +1,5 @@
+from marshmallow import Schema, fields, validate
+
+
+class HealthSchema(Schema):
+    status = fields.String(required=True, validate=validate.OneOf(["ok"]))
