@@ -1,0 +1,13 @@
+/** Caches `compute` per argument object, for as long as that object lives. */
+export function memoizeByReference<Argument extends object, Result>(
+  compute: (argument: Argument) => Result,
+): (argument: Argument) => Result {
+  const cache = new WeakMap<Argument, Result>();
+
+  return argument => {
+    if (!cache.has(argument)) {
+      cache.set(argument, compute(argument));
+    }
+    return cache.get(argument) as Result;
+  };
+}

@@ -1,0 +1,6 @@
+export type CommunityRoutes = {
+  CommunityPublish: {storeId: string};
+  Account: undefined;
+  Guidelines: undefined;
+  Privacy: undefined;
+};

@@ -1,0 +1,4 @@
+export type HistoryRoutes = {
+  TripDetail: {tripId: string};
+  Backup: undefined;
+};

@@ -1,0 +1,5 @@
+import type {ProFeature} from '@/shared/services/Billing';
+
+export type SettingsRoutes = {
+  Paywall: {feature?: ProFeature};
+};

@@ -1,0 +1,3 @@
+export type ShareRoutes = {
+  Share: undefined;
+};

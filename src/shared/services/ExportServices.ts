@@ -1,0 +1,5 @@
+import type {Sharing} from './Sharing';
+
+export interface ExportServices {
+  sharing: Sharing;
+}

@@ -1,0 +1,5 @@
+import type {PhotoPicker} from './PhotoPicker';
+
+export interface ImportServices {
+  photoPicker: PhotoPicker;
+}

@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {
+  Controller,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+
+import {TextField, type TextFieldProps} from './TextField';
+
+interface FormTextFieldProps<
+  Values extends FieldValues,
+> extends TextFieldProps {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+}
+
+/** A `TextField` bound to a react-hook-form field. */
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  ...textFieldProps
+}: FormTextFieldProps<Values>): ReactElement {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({field, fieldState}) => (
+        <TextField
+          ref={field.ref}
+          value={field.value}
+          error={fieldState.error?.message}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+          {...textFieldProps}
+        />
+      )}
+    />
+  );
+}
