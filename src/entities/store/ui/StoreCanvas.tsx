@@ -1,0 +1,160 @@
+import Minimize from 'lucide-react-native/icons/minimize';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import {
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import type {Point, Size} from '@/shared/lib/geometry';
+import {createThemedStyles} from '@/shared/theme/createThemedStyles';
+import {radii, spacing} from '@/shared/theme/tokens';
+import {IconButton} from '@/shared/ui/IconButton';
+
+import {getMapSize} from '../model/mapLabels';
+import {useCanvasViewport} from './useCanvasViewport';
+
+const MAX_CELL_SIZE = 32;
+const ZOOM_STEP = 1.8;
+/** Android draws an SVG into one bitmap, which must fit a GPU texture. */
+const MAX_BITMAP_PIXELS = 4096;
+
+interface StoreCanvasProps {
+  /** The store's size in cells. */
+  gridSize: Size;
+  /** A grid point that the view follows while it is zoomed in. */
+  focusPoint?: Point;
+  style?: StyleProp<ViewStyle>;
+  /** Draws the content for a cell side of `cellSize` dp. */
+  children: (cellSize: number) => ReactNode;
+}
+
+/** The zoomable, pannable viewport of every interactive store map. */
+export function StoreCanvas({
+  gridSize,
+  focusPoint,
+  style,
+  children,
+}: StoreCanvasProps): ReactElement {
+  const styles = useStyles();
+  const {width: windowWidth, scale: pixelRatio} = useWindowDimensions();
+  const [measuredSize, setMeasuredSize] = useState<Size>();
+  const estimatedSide = windowWidth - 2 * spacing.xxl;
+  const viewportSize = measuredSize ?? {
+    width: estimatedSide,
+    height: estimatedSide,
+  };
+
+  const fittedCellSize = Math.min(
+    viewportSize.width / gridSize.width,
+    viewportSize.height / gridSize.height,
+  );
+  const maxCellSize = Math.min(
+    MAX_CELL_SIZE,
+    MAX_BITMAP_PIXELS / pixelRatio / Math.max(gridSize.width, gridSize.height),
+  );
+  const maxZoom = Math.max(1, maxCellSize / fittedCellSize);
+  const contentSize = getMapSize(gridSize, fittedCellSize);
+  const {gesture, animatedStyle, settledZoom, animateTo} = useCanvasViewport({
+    viewportSize,
+    contentSize,
+    maxZoom,
+  });
+  const drawnZoom = Math.min(settledZoom, maxZoom);
+  const cellSize = fittedCellSize * drawnZoom;
+
+  function zoomToFocus(zoom: number): void {
+    animateTo(
+      zoom,
+      focusPoint && {
+        x: (focusPoint.x - gridSize.width / 2) * fittedCellSize,
+        y: (focusPoint.y - gridSize.height / 2) * fittedCellSize,
+      },
+    );
+  }
+
+  const followFocus = useEffectEvent(() => {
+    if (settledZoom > 1) {
+      zoomToFocus(settledZoom);
+    }
+  });
+  useEffect(
+    () => followFocus(),
+    [focusPoint?.x, focusPoint?.y, fittedCellSize],
+  );
+
+  return (
+    <View style={[styles.frame, style]}>
+      <GestureDetector gesture={gesture}>
+        <View
+          testID="store-canvas"
+          collapsable={false}
+          style={[styles.viewport, styles.centered]}
+          onLayout={({nativeEvent: {layout}}) => {
+            if (layout.width > 0 && layout.height > 0) {
+              setMeasuredSize({width: layout.width, height: layout.height});
+            }
+          }}>
+          <Animated.View style={[styles.centered, contentSize, animatedStyle]}>
+            {/* The two scales cancel once a gesture settles, so text is sharp. */}
+            <View
+              style={[
+                getMapSize(gridSize, cellSize),
+                {transform: [{scale: 1 / drawnZoom}]},
+              ]}>
+              {children(cellSize)}
+            </View>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <View pointerEvents="box-none" style={styles.controls}>
+        {settledZoom > 1 && (
+          <IconButton
+            variant="floating"
+            icon={Minimize}
+            label="Show whole store"
+            onPress={() => animateTo(1)}
+          />
+        )}
+        {maxZoom > 1 && (
+          <IconButton
+            variant="floating"
+            icon={ZoomIn}
+            label="Zoom in"
+            isDisabled={settledZoom >= maxZoom}
+            onPress={() => zoomToFocus(settledZoom * ZOOM_STEP)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  frame: {
+    overflow: 'hidden',
+    padding: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.lg,
+    backgroundColor: colors.mapFloor,
+  },
+  viewport: {flex: 1},
+  centered: {alignItems: 'center', justifyContent: 'center'},
+  controls: {
+    position: 'absolute',
+    right: spacing.xs,
+    bottom: spacing.xs,
+    gap: spacing.xs,
+  },
+}));
