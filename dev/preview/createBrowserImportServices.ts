@@ -1,0 +1,5 @@
+import type {ImportServices} from '@/shared/services/ImportServices';
+
+export function createBrowserImportServices(): Partial<ImportServices> {
+  return {};
+}

@@ -1,0 +1,11 @@
+import type {ReactElement} from 'react';
+
+import {Screen} from '@/shared/ui/Screen';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen title="Settings" leading="menu">
+      {null}
+    </Screen>
+  );
+}
