@@ -4,7 +4,7 @@ import {createStore, type StoreApi} from 'zustand';
 
 import {createStoreContext} from '@/shared/lib/createStoreContext';
 import {timestampSchema} from '@/shared/lib/dates';
-import type {Entitlement} from '@/shared/services/Billing';
+import {BillingError, type Entitlement} from '@/shared/services/Billing';
 import type {Services} from '@/shared/services/Services';
 import type {Persistence} from '@/shared/storage/Persistence';
 import type {StoredFormat} from '@/shared/storage/StoredFormat';
@@ -26,6 +26,8 @@ export const ENTITLEMENT_FORMAT: StoredFormat<Entitlement> = {
 export interface EntitlementState {
   entitlement?: Entitlement;
   plan: Plan;
+  /** False while billing reports that purchases are unavailable. */
+  canPurchase: boolean;
   setEntitlement(entitlement: Entitlement): void;
   /** Asks billing. On failure the cached entitlement stands until it expires. */
   refreshEntitlement(): Promise<void>;
@@ -50,20 +52,27 @@ export async function createEntitlementStore(
   return createStore<EntitlementState>((set, get) => ({
     entitlement: cachedEntitlement,
     plan: getPlan(cachedEntitlement, clock.now()),
+    canPurchase: true,
     setEntitlement(response) {
       // The cache ages by the phone's clock, which may differ from billing's.
       const now = clock.now();
       const entitlement = {...response, checkedAt: now.toISOString()};
-      set({entitlement, plan: getPlan(entitlement, now)});
+      set({entitlement, plan: getPlan(entitlement, now), canPurchase: true});
       persistence.write(ENTITLEMENT_FORMAT, entitlement);
     },
     async refreshEntitlement() {
       const {entitlement} = get();
       set({plan: getPlan(entitlement, clock.now())});
-      const response = await billing.getEntitlement().catch(() => undefined);
-      // A purchase that completed during the request is newer than `response`.
-      if (response && get().entitlement === entitlement) {
-        get().setEntitlement(response);
+      try {
+        const response = await billing.getEntitlement();
+        // A purchase that completed during the request is newer than `response`.
+        if (get().entitlement === entitlement) {
+          get().setEntitlement(response);
+        }
+      } catch (error) {
+        if (error instanceof BillingError && error.kind === 'unavailable') {
+          set({canPurchase: false});
+        }
       }
     },
   }));

@@ -7,6 +7,8 @@ import {
 } from '@/entities/settings/model/Settings';
 import type {ProFeature} from '@/shared/services/Billing';
 
+export const TRIAL_DAYS = 7;
+
 /** What a plan allows. Every gate in the app reads this module. */
 export interface Plan {
   isPro: boolean;

@@ -1,7 +1,14 @@
-import {usePlan} from './usePlan';
+import {shallow} from 'zustand/shallow';
 
-export function usePlanSummary(): {title: string; subtitle: string} {
-  return usePlan().isPro
-    ? {title: 'Aisleway Pro', subtitle: 'Everything is unlocked'}
-    : {title: 'Free plan', subtitle: 'See what Pro adds'};
+import {useServices} from '@/shared/services/Services';
+
+import {describePlan, type PlanSummary} from './describePlan';
+import {useEntitlementStore} from './entitlementStore';
+
+export function usePlanSummary(): PlanSummary {
+  const {clock} = useServices();
+  return useEntitlementStore(
+    state => describePlan(state, clock.now()),
+    shallow,
+  );
 }
