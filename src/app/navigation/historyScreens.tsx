@@ -1,1 +1,9 @@
-export const historyScreens = <></>;
+import {TripDetailScreen} from '@/features/history/ui/TripDetailScreen';
+
+import {Stack} from './Stack';
+
+export const historyScreens = (
+  <>
+    <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+  </>
+);

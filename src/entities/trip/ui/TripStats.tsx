@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {formatDuration} from '@/shared/lib/dates';
 import {StatCard, StatGrid} from '@/shared/ui/StatCard';
 
+import {formatAmount} from '../model/formatAmount';
 import {getBoughtItems, type Trip} from '../model/Trip';
 
 export function TripStats({trip}: {trip: Trip}): ReactElement {
@@ -16,6 +17,12 @@ export function TripStats({trip}: {trip: Trip}): ReactElement {
         label="Time taken"
         value={formatDuration(trip.startedAt, trip.endedAt)}
       />
+      {trip.receiptTotal !== undefined && (
+        <StatCard
+          label="Receipt total"
+          value={formatAmount(trip.receiptTotal)}
+        />
+      )}
     </StatGrid>
   );
 }
