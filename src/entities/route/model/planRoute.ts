@@ -1,5 +1,6 @@
 import type {RouteStrategy} from '@/entities/settings/model/Settings';
 import {
+  getCellCenter,
   getRectCenter,
   getSquaredDistance,
   type Point,
@@ -124,7 +125,12 @@ export function planRoute(
   const routedIds = new Set(aisleIds);
   const aisles = layout.aisles.filter(aisle => routedIds.has(aisle.id));
   const {distances, traceTour} = createWalkingGraph(layout, aisles);
-  const tour = planTour(layout.entrance, aisles, distances, strategy);
+  const tour = planTour(
+    getCellCenter(layout.entrance),
+    aisles,
+    distances,
+    strategy,
+  );
 
   const route: Route = {aisleIds: [], path: traceTour(tour), stopIndexes: []};
   let stepCount = 0;

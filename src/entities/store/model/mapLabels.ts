@@ -22,6 +22,9 @@ const MAX_LABEL_FONT_SIZE = 13;
 const LABEL_PADDING = 4;
 const COLD_MARK = '\u2744\ufe0e';
 
+/** Where a wide aisle's label sits. `start` leaves room for chips. */
+export type LabelAlignment = 'center' | 'start';
+
 export interface AisleLabel {
   lines: string[];
   fontSize: number;
@@ -61,12 +64,13 @@ export function layOutEndpoints(
 }
 
 /**
- * Fits a label inside an aisle: centered if the aisle is wide, at the top if it
- * is tall. Returns `undefined` when no legible text fits at `cellSize`.
+ * Fits a label inside an aisle, at the top if the aisle is tall. Returns
+ * `undefined` when no legible text fits at `cellSize`.
  */
 export function layOutAisleLabel(
   aisle: Aisle,
   cellSize: number,
+  alignment: LabelAlignment = 'center',
 ): AisleLabel | undefined {
   const rect = scaleRect(aisle.rect, cellSize);
   const thickness = Math.min(rect.w, rect.h);
@@ -105,12 +109,23 @@ export function layOutAisleLabel(
   }
 
   const maxLength = Math.max(rect.w, rect.h) - 2 * LABEL_PADDING;
+  // The emoji and cold mark give way to the stop marker beside a tall aisle.
+  const maxDecoratedLength = isTall ? maxLength / 2 : maxLength;
   const text =
     variants
       .map(parts => parts.join(' '))
-      .find(variant => estimateTextWidth(variant, fontSize) <= maxLength) ??
-    truncateToWidth(aisle.name, fontSize, maxLength);
+      .find(
+        variant => estimateTextWidth(variant, fontSize) <= maxDecoratedLength,
+      ) ?? truncateToWidth(aisle.name, fontSize, maxLength);
   const length = estimateTextWidth(text, fontSize);
+  const centeredOrigin = {
+    x: center.x - length / 2,
+    y: center.y - lineHeight / 2,
+  };
+  const startOrigin = {
+    x: rect.x + LABEL_PADDING,
+    y: Math.min(rect.y + LABEL_PADDING / 2, centeredOrigin.y),
+  };
   const bounds = isTall
     ? {
         x: center.x - lineHeight / 2,
@@ -119,8 +134,7 @@ export function layOutAisleLabel(
         h: length,
       }
     : {
-        x: center.x - length / 2,
-        y: center.y - lineHeight / 2,
+        ...(alignment === 'center' ? centeredOrigin : startOrigin),
         w: length,
         h: lineHeight,
       };

@@ -5,7 +5,11 @@ import {getRectCenter, scaleRect} from '@/shared/lib/geometry';
 import {getTextColorOn} from '@/shared/theme/contrast';
 import {useTheme} from '@/shared/theme/ThemeProvider';
 
-import {layOutAisleLabel, type AisleLabel} from '../model/mapLabels';
+import {
+  layOutAisleLabel,
+  type AisleLabel,
+  type LabelAlignment,
+} from '../model/mapLabels';
 import type {Aisle} from '../model/Store';
 import {MapText} from './MapText';
 
@@ -15,6 +19,7 @@ interface AisleShapeProps {
   aisle: Aisle;
   cellSize: number;
   hasLabel?: boolean;
+  labelAlignment?: LabelAlignment;
   isFaded?: boolean;
   outlineColor?: string;
 }
@@ -23,12 +28,13 @@ export const AisleShape = memo(function AisleShape({
   aisle,
   cellSize,
   hasLabel = true,
+  labelAlignment,
   isFaded,
   outlineColor,
 }: AisleShapeProps): ReactElement {
   const {colors} = useTheme();
   const {x, y, w, h} = scaleRect(aisle.rect, cellSize);
-  const label = hasLabel && layOutAisleLabel(aisle, cellSize);
+  const label = hasLabel && layOutAisleLabel(aisle, cellSize, labelAlignment);
 
   return (
     <G>

@@ -4,7 +4,11 @@ import Svg from 'react-native-svg';
 
 import {useTheme} from '@/shared/theme/ThemeProvider';
 
-import {getMapSize, layOutEndpoints} from '../model/mapLabels';
+import {
+  getMapSize,
+  layOutEndpoints,
+  type LabelAlignment,
+} from '../model/mapLabels';
 import type {Store} from '../model/Store';
 import {AisleShape} from './AisleShape';
 import {MapPill} from './MapPill';
@@ -14,6 +18,7 @@ interface StoreDrawingProps {
   /** The side of one grid cell, in dp. */
   cellSize: number;
   hasLabels?: boolean;
+  labelAlignment?: LabelAlignment;
   highlightedAisleId?: string;
   fadedAisleIds?: Set<string>;
   /** SVG elements drawn over the aisles, such as a route. */
@@ -24,6 +29,7 @@ export function StoreDrawing({
   store,
   cellSize,
   hasLabels = true,
+  labelAlignment,
   highlightedAisleId,
   fadedAisleIds,
   children,
@@ -40,6 +46,7 @@ export function StoreDrawing({
             aisle={aisle}
             cellSize={cellSize}
             hasLabel={hasLabels}
+            labelAlignment={labelAlignment}
             isFaded={fadedAisleIds?.has(aisle.id)}
             outlineColor={
               aisle.id === highlightedAisleId ? colors.text : undefined

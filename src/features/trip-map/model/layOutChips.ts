@@ -1,6 +1,9 @@
 import type {ItemDetails} from '@/entities/item/model/Item';
 import type {RouteStop} from '@/entities/route/model/createListRoute';
-import {getLabelBounds} from '@/entities/route/model/layOutStopMarkers';
+import {
+  getLabelBounds,
+  isMapCrowded,
+} from '@/entities/route/model/layOutStopMarkers';
 import {
   getMapSize,
   measurePill,
@@ -21,6 +24,9 @@ import {truncateToWidth} from '@/shared/lib/textMetrics';
 // All lengths are in dp.
 const NAME_WIDTH_LIMITS = [150, 80, 48];
 const SEARCH_STEP = 6;
+const EDGE_INSET = 2;
+/** How far outside its shelf a chip's center may be. */
+const OVERHANG = 8;
 const SEARCH_MARGIN = NAME_WIDTH_LIMITS[0];
 
 export interface ChipLayout {
@@ -38,9 +44,9 @@ interface ChipArea {
   mapSize: Size;
 }
 
-function listSteps(first: number, last: number): number[] {
+function listSteps(first: number, span: number): number[] {
   return Array.from(
-    {length: Math.floor((last - first) / SEARCH_STEP) + 1},
+    {length: Math.floor(span / SEARCH_STEP) + 1},
     (_, index) => first + index * SEARCH_STEP,
   );
 }
@@ -48,23 +54,22 @@ function listSteps(first: number, last: number): number[] {
 /** Lists the positions on the shelf in reading order, then those across its edges. */
 function listCandidateRects({shelf, mapSize}: ChipArea, text: string): Rect[] {
   const size = measurePill(text);
-  const insetX = Math.min(size.w, shelf.w) / 2;
+  const insetX = Math.min(size.w / 2 + EDGE_INSET, shelf.w / 2);
   const insetY = Math.min(size.h, shelf.h) / 2;
+  const right = shelf.x + shelf.w;
   const bottom = shelf.y + shelf.h;
-  const overhang = PILL_HEIGHT / 4;
-  const xs = listSteps(
-    shelf.x + insetX,
-    shelf.x + Math.max(insetX, shelf.w - insetX),
-  );
+  const innerXs = listSteps(shelf.x + insetX, shelf.w - 2 * insetX);
+  const edgeXs = [right, shelf.x, right + OVERHANG, shelf.x - OVERHANG];
   const ys = [
-    ...listSteps(
-      shelf.y + insetY,
-      shelf.y + Math.max(insetY, shelf.h - insetY),
-    ),
-    bottom + overhang,
-    shelf.y - overhang,
+    ...listSteps(shelf.y + insetY, shelf.h - 2 * insetY),
+    bottom - OVERHANG,
+    bottom,
+    bottom + OVERHANG,
+    shelf.y - OVERHANG,
   ];
-  return ys.flatMap(y => xs.map(x => centerRectWithin({x, y}, size, mapSize)));
+  return [innerXs, edgeXs].flatMap(xs =>
+    ys.flatMap(y => xs.map(x => centerRectWithin({x, y}, size, mapSize))),
+  );
 }
 
 /** Returns the first of `texts` that has a free position. */
@@ -131,36 +136,61 @@ function layOutAisleChips(
 }
 
 /**
- * Positions chips on their aisles, clear of labels, stop markers, other aisles
- * and each other. The result does not depend on which items are checked.
+ * Positions chips on their aisles, clear of labels, stop markers and each other.
+ * The result does not depend on which items are checked.
  */
 export function layOutChips(
   store: Store,
   stops: RouteStop[],
-  markerRects: Rect[],
+  markerRects: (Rect | undefined)[],
   cellSize: number,
 ): ChipLayout[] {
   const mapSize = getMapSize(store, cellSize);
-  const shelves = store.aisles.map(aisle => scaleRect(aisle.rect, cellSize));
-  const occupiedRects = [
-    ...markerRects,
-    ...getLabelBounds(store, cellSize),
-    ...shelves,
+  if (isMapCrowded(stops.length, mapSize)) {
+    return [];
+  }
+  const textRects = [
+    ...markerRects.filter(rect => rect !== undefined),
+    ...getLabelBounds(store, cellSize, 'start'),
   ];
+  let chips: ChipLayout[] = [];
 
-  return stops.flatMap(stop => {
-    const shelf = shelves[store.aisles.indexOf(stop.aisle)];
+  function createArea(aisle: Aisle, avoidedAisles: Aisle[]): ChipArea {
+    const shelf = scaleRect(aisle.rect, cellSize);
     const searchBounds = {
       x: shelf.x - SEARCH_MARGIN,
       y: shelf.y - PILL_HEIGHT,
       w: shelf.w + 2 * SEARCH_MARGIN,
       h: shelf.h + 2 * PILL_HEIGHT,
     };
-    const obstacles = occupiedRects.filter(
-      rect => rect !== shelf && doRectsOverlap(rect, searchBounds),
+    const obstacles = [
+      ...textRects,
+      ...chips.filter(chip => chip.aisle !== aisle).map(chip => chip.rect),
+      ...avoidedAisles
+        .filter(other => other !== aisle)
+        .map(other => scaleRect(other.rect, cellSize)),
+    ].filter(rect => doRectsOverlap(rect, searchBounds));
+    return {shelf, obstacles, mapSize};
+  }
+
+  // Every aisle gets a count first, so that a neighbor's names cannot displace it.
+  for (const {aisle, items} of stops) {
+    const slot = findFreeSlot(createArea(aisle, []), [], [`+${items.length}`]);
+    if (slot) {
+      chips.push({kind: 'count', aisle, items, ...slot});
+    }
+  }
+  for (const stop of stops) {
+    const aisleChips = layOutAisleChips(
+      stop,
+      createArea(stop.aisle, store.aisles),
     );
-    const chips = layOutAisleChips(stop, {shelf, obstacles, mapSize});
-    occupiedRects.push(...chips.map(chip => chip.rect));
-    return chips;
-  });
+    if (aisleChips.length > 0) {
+      chips = [
+        ...chips.filter(chip => chip.aisle !== stop.aisle),
+        ...aisleChips,
+      ];
+    }
+  }
+  return chips;
 }

@@ -42,7 +42,7 @@ function TripLayers({
 }: TripCanvasProps & {cellSize: number}): ReactElement {
   const {route, selectedAisle, finishedAisleIds} = model;
   const markerRects = useMemo(
-    () => layOutStopMarkers(store, route, cellSize),
+    () => layOutStopMarkers(store, route, cellSize, 'start'),
     [store, route, cellSize],
   );
   const chips = useMemo(
@@ -60,6 +60,7 @@ function TripLayers({
       <StoreDrawing
         store={store}
         cellSize={cellSize}
+        labelAlignment="start"
         highlightedAisleId={selectedAisle?.id}
         fadedAisleIds={finishedAisleIds}>
         <RouteLine
@@ -67,15 +68,18 @@ function TripLayers({
           cellSize={cellSize}
           walkedIndex={walkedStops.at(-1)?.pathIndex}
         />
-        {route.stops.map(({aisle, number}, index) => (
-          <StopMarker
-            key={aisle.id}
-            number={number}
-            rect={markerRects[index]}
-            isSelected={aisle === selectedAisle}
-            isDone={finishedAisleIds.has(aisle.id)}
-          />
-        ))}
+        {route.stops.map(
+          ({aisle, number}, index) =>
+            markerRects[index] && (
+              <StopMarker
+                key={aisle.id}
+                number={number}
+                rect={markerRects[index]}
+                isSelected={aisle === selectedAisle}
+                isDone={finishedAisleIds.has(aisle.id)}
+              />
+            ),
+        )}
       </StoreDrawing>
       <AisleTargets
         aisles={store.aisles}
