@@ -6,7 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   'lucide-react-native',
   'nanoid',
   'htmlparser2|entities|domhandler|domutils|domelementtype|dom-serializer',
-  'supercluster|kdbush',
+  'supercluster|kdbush|lineclip',
   'fast-check|pure-rand',
 ];
 
@@ -17,7 +17,14 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.js'],
   testTimeout: 120_000,
-  transform: {'\\.mjs$': 'babel-jest'},
+  transform: {
+    // Jest runs CommonJS, in which `import()` needs an experimental Node flag.
+    'Tileset\\.ts$': [
+      'babel-jest',
+      {plugins: ['@babel/plugin-transform-dynamic-import']},
+    ],
+    '\\.mjs$': 'babel-jest',
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
   ],
