@@ -1,5 +1,6 @@
-"""Settings and databases for development and tests."""
+"""Settings, ports and databases for development and tests."""
 
+import socket
 from pathlib import Path
 
 from dotenv import load_dotenv
@@ -7,6 +8,7 @@ from sqlalchemy import NullPool, create_engine, make_url, text
 from sqlalchemy.exc import OperationalError
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
+LOOPBACK_HOST = "127.0.0.1"
 
 
 def load_development_settings() -> None:
@@ -29,3 +31,8 @@ def create_database_if_missing(database_url: str) -> None:
         raise SystemExit(
             f"Cannot connect to PostgreSQL at {url}. Start it, or set its URL in server/.env."
         ) from None
+
+
+def find_free_port() -> int:
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        return int(listener.getsockname()[1])

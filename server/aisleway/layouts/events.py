@@ -1,0 +1,56 @@
+"""Live updates over Socket.IO. docs/server.md describes the protocol."""
+
+from collections.abc import Set
+from typing import Any
+
+from flask import Flask, current_app
+from flask_socketio import SocketIO, join_room, leave_room, rooms
+from marshmallow import ValidationError
+
+from aisleway.layouts.bounds import Bounds
+from aisleway.layouts.models import CommunityLayout
+from aisleway.layouts.rooms import get_area_rooms, get_position_rooms
+from aisleway.layouts.schemas import BoundsSchema, EventType, LayoutEventSchema
+
+MAX_CLIENT_MESSAGE_BYTES = 4096
+
+
+def init_socketio(app: Flask) -> None:
+    socketio = SocketIO(
+        app,
+        async_mode=app.config["SOCKETIO_ASYNC_MODE"],
+        message_queue=app.config["SOCKETIO_MESSAGE_QUEUE"],
+        # Long polling would need sticky sessions, which gunicorn's workers do not have.
+        transports=["websocket"],
+        # Events are public and sockets carry no credentials. React Native derives its Origin
+        # header from the URL, which need not match the Host header that a proxy forwards.
+        cors_allowed_origins="*",
+        # Keeps one client's watchArea events in order.
+        async_handlers=False,
+        max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
+    )
+    socketio.on_event("watchArea", watch_area)
+
+
+def watch_area(payload: Any = None, *_extra_arguments: Any) -> bool:
+    try:
+        bounds = Bounds(**BoundsSchema().load(payload))
+    except ValidationError:
+        return False
+    area_rooms = get_area_rooms(bounds)
+    for room in area_rooms:
+        join_room(room)
+    for room in set(rooms()) - area_rooms:
+        leave_room(room)
+    return True
+
+
+def broadcast_event(
+    event_type: EventType, layout: CommunityLayout, previous_rooms: Set[str] = frozenset()
+) -> None:
+    """Notify the maps that show `layout`, and those in `previous_rooms`. Call after the commit."""
+    current_app.extensions["socketio"].emit(
+        "layoutEvent",
+        LayoutEventSchema().dump({"type": event_type, "pin": layout}),
+        to=list(get_position_rooms(layout.lat, layout.lon) | previous_rooms),
+    )
