@@ -1,0 +1,36 @@
+import {string} from 'yup';
+
+import {formatCount} from '@/shared/lib/text';
+
+import {getItemTextError, type ItemText} from './ItemText';
+import {parseItemText} from './parseItemText';
+
+// An entry is parsed on every keystroke.
+const MAX_ENTRY_LENGTH = 1000;
+
+/**
+ * Parses the text of a one-line item field. The user typed it as an item, so a
+ * line that an import would skip counts too.
+ */
+export function parseItemEntry(entry: string): ItemText[] {
+  if (entry.length > MAX_ENTRY_LENGTH) {
+    return [];
+  }
+  return parseItemText(entry).map(({name, quantity, note}) => ({
+    name,
+    quantity,
+    note,
+  }));
+}
+
+/** The rules of a one-line item field. A blank entry is valid. */
+export const itemEntrySchema = string()
+  .defined()
+  .max(
+    MAX_ENTRY_LENGTH,
+    `This field takes up to ${formatCount(MAX_ENTRY_LENGTH, 'character')}. Import a longer list as text.`,
+  )
+  .test('items', (entry, context) => {
+    const message = parseItemEntry(entry).map(getItemTextError).find(Boolean);
+    return message === undefined || context.createError({message});
+  });
