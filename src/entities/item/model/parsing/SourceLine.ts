@@ -22,14 +22,19 @@ export interface SourceLine {
 const CHAT_PREFIX =
   /^\[[\d/.:, ]{8,24}(?:[ap]m)?[\d/., ]{0,12}\] [^:]{1,30}: /i;
 const HEADING_MARKER = /^#{1,6}(?: |(?=[a-z]))/i;
-const BULLET =
-  /^(?:(?:[-–—+>•◦‣⁃∙·●○▪▫■◆◇►▶➤→\uf0a7\uf0b7]\ufe0f?|\*(?!\*)|\(?\d{1,4}(?:\)|\.\)|\.(?!\d))|[a-z]\)|[o.](?= )) ?){1,4}/;
+const BULLET_SYMBOL = String.raw`[-–—+>•◦‣⁃∙·●○▪▫■◆◇►▶➤→★\uf0a7\uf0b7]|\*(?!\*)|[o.](?= )`;
+const EMOJI = String.raw`[\ud83c-\ud83e][\udc00-\udfff]`;
+const ORDINAL = String.raw`\d{1,4}(?:\.?\)|\.(?!\d))|[a-z]\)`;
+const BULLET = compilePattern`^(?:(?:${BULLET_SYMBOL}|${EMOJI}|${ORDINAL})\ufe0f? ?){1,4}`;
 const EMPTY_CHECKBOX = /^(?:\[ ?\]|\( ?\)|[☐□▢◻⬜❏❑◯]\ufe0f?) ?/;
 const TICKED_CHECKBOX = /^(?:\[[x✓✔]\]|\(x\)|[☑☒✅✓✔✗✘]\ufe0f?) ?/i;
 const TRAILING_TICK = / ?[✅✓✔]\ufe0f?$/;
 const STRIKETHROUGH = /^~~?([^~]+)~~?|\u0336/g;
-const EMPHASIS = /\*\*|__/g;
+const EMPHASIS = /\*\*|__|^_|_$/g;
+const QUOTED_CELL = /(?<=^|[,;] ?)"([^"]{0,200})"(?=[,;]|$)/g;
 const MARKDOWN_LINK = /\[([^[\]]{1,200})\](?=\(http)/g;
+const MARKER_OR_AMOUNT_CELL =
+  /^(?:.\ufe0f?|[a-z]\)|[-\d\s.,/)[\]x¼-¾]{1,12})$/i;
 const UNIT_CELL = compilePattern`(\d)[,;] ?(?=${UNIT}(?:[,;]|$))`;
 
 function getMarker(
@@ -46,16 +51,15 @@ function getMarker(
   return bullet ? 'bullet' : 'none';
 }
 
-/** Reads tabs as commas, except after a list marker or a leading amount. */
+/** Joins a row's cells with commas, except after a list marker or an amount. */
 function joinCells(rawLine: string): string {
   const [firstCell = '', ...cells] = rawLine
-    .split('\t')
+    .split(rawLine.trimEnd().endsWith('|') ? '|' : '\t')
     .map(normalizeText)
     .filter(Boolean);
-  const separator = /[^\W\d]{2}|[\u0370-\u1fff\u3040-\ud7ff]/.test(firstCell)
-    ? ', '
-    : ' ';
-  return [firstCell, cells.join(', ')].filter(Boolean).join(separator);
+  const separator = MARKER_OR_AMOUNT_CELL.test(firstCell) ? ' ' : ', ';
+  const text = [firstCell, cells.join(', ')].filter(Boolean).join(separator);
+  return text || normalizeText(rawLine);
 }
 
 export function createSourceLine(
@@ -74,6 +78,7 @@ export function createSourceLine(
   const plainText = unstruckText
     .replace(EMPHASIS, '')
     .replace(MARKDOWN_LINK, '$1 ')
+    .replace(QUOTED_CELL, '$1')
     .replace(UNIT_CELL, '$1 ')
     .trim();
   const fields = parseQuotedItem(scanner.remainder);

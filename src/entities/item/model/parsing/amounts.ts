@@ -24,7 +24,7 @@ export const VAGUE_AMOUNT = compileTable(`
   a few, few, a couple, couple, several, some, a little, a bit, a lot, lots,
   plenty`);
 
-export const MEASURE = `${AMOUNT}[ -]?${MEASURE_UNIT}`;
+export const MEASURE = `${AMOUNT}-? ?${MEASURE_UNIT}`;
 
 /** A length, which describes a size and never says how much to buy. */
 export const DIMENSION = String.raw`${AMOUNT}(?:[ -]?(?:x|×|by)[ -]?${AMOUNT})?[ -]?(?:inch(?:es)?|in\.?|cm|mm|["”″])(?:[ -](?:thick|long|wide))?`;
@@ -39,6 +39,7 @@ const DOZENS = /^(?:an? |(\d{1,2}|1\/2) ?)?(?:dozen|doz\.?)(?= |$)/i;
 
 /** The first matching rule applies, after number words have become digits. */
 const AMOUNT_PHRASES: [RegExp, string][] = [
+  [/^\((\d{1,3})\)(?= )/, '$1'],
   [/^(\d{1,2}) and a half(?= |$)/i, '$1 1/2'],
   [
     /^(?:a |1 |one-)?half(?:(?: of)?[ -]an?)?(?:-(?=dozen|gallon|pint|pound|cup)| |$)/i,
@@ -57,6 +58,18 @@ export function normalizeDigits(text: string): string {
     .replace(/(\d)(?=[¼-¾⅐-⅞])/g, '$1 ')
     .replace(/[¼-¾⅐-⅞０-９]/g, character => character.normalize('NFKC'))
     .replace(/[⁄∕]/g, '/');
+}
+
+const MISREAD_ONE = new RegExp(String.raw`^[lI|](?=/\d| ${UNIT} )`);
+
+/** Corrects the characters that OCR confuses in "l cup", "2OO g" and "2 Ibs". */
+export function correctMisreadDigits(text: string): string {
+  return text
+    .replace(/(\d[ -]?)Ib(?=s?\b)/, '$1lb')
+    .replace(MISREAD_ONE, '1')
+    .replace(/\b\d[\dO]{1,3}(?= ?(?:g|ml)\b)/i, digits =>
+      digits.replace(/O/gi, '0'),
+    );
 }
 
 /** Rewrites a leading amount in words, such as "half a dozen", in digits. */

@@ -17,7 +17,7 @@ import {TRAILING_PRICE} from './prices';
 import {excludeLines, type SourceLine} from './SourceLine';
 
 const FRONT_MATTER_FENCE = '---';
-const INGREDIENTS_HEADING = compilePattern`^${INGREDIENTS_LABEL}(?: \(.{1,40}\)| for .{1,40})? ?:?$`;
+const INGREDIENTS_HEADING = compilePattern`^${INGREDIENTS_LABEL}(?: \(.{1,40}\)| for \d.{0,20})? ?:?$`;
 const METHOD_HEADING = compilePattern`^${METHOD_LABEL} ?(?::|$)`;
 const APPENDIX_HEADING = compilePattern`^${RECIPE_APPENDIX_LABEL}:?$`;
 

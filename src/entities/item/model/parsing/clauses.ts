@@ -1,5 +1,4 @@
 import {compilePattern, WORD_END} from './patterns';
-import {DESCRIPTOR_LIKE_NAME, PREPARED_NAME} from './productNames';
 import {
   ADVERB,
   ATTRIBUTE_WORD,
@@ -20,9 +19,19 @@ export interface Clause {
 export const BRACKETED_TEXT =
   /\((?:[^()]|\([^()]{0,200}\)){0,300}\)|\[[^[\]]{0,200}\]/g;
 
+/** A comma between digits is a decimal or thousands separator. */
+export const COMMA = /(?<!\d),|,(?!\d)/g;
+
 const ADJECTIVE = `(?:${ATTRIBUTE_WORD}|${PREPARATION_WORD}|${SIZE_WORD}|${ADVERB}|very|and|or|but)`;
 const ADJECTIVES_ONLY = compilePattern`^${ADJECTIVE}(?: ${ADJECTIVE}){0,4}$`;
-const REMARK = compilePattern`^(?:${PREPARATION_WORD}|${ADVERB}|${REMARK_OPENER}|${CLAUSE_OPENER})${WORD_END}| (?:${PREPARATION_WORD}|${CLAUSE_CLOSER})$`;
+const PARTICIPLE = `(?:${PREPARATION_WORD}|[a-z]{2,12}[^e ]ed)`;
+const REMARK_PATTERNS = [
+  ADJECTIVES_ONLY,
+  /^\(| or /i,
+  compilePattern`^(?:${ADVERB}|${REMARK_OPENER}|${CLAUSE_OPENER})${WORD_END}`,
+  compilePattern`^${PARTICIPLE}(?:$| [\d(]| (?:and|then|${REMARK_OPENER}|${CLAUSE_OPENER}|[a-z]{2,12}(?:ly|wise))${WORD_END})`,
+  compilePattern` (?:${PREPARATION_WORD}|${CLAUSE_CLOSER})$`,
+];
 
 /** Splits `text` at each match of the global `separator` outside brackets. */
 export function splitClauses(text: string, separator: RegExp): Clause[] {
@@ -48,10 +57,5 @@ export function hasOnlyAdjectives(text: string): boolean {
 
 /** Tells whether `text` describes the item before it: "finely chopped". */
 export function isRemark(text: string): boolean {
-  return (
-    hasOnlyAdjectives(text) ||
-    (REMARK.test(text) &&
-      !DESCRIPTOR_LIKE_NAME.test(text) &&
-      !PREPARED_NAME.test(text))
-  );
+  return REMARK_PATTERNS.some(pattern => pattern.test(text));
 }

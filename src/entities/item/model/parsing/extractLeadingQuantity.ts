@@ -1,6 +1,7 @@
 import {
   AMOUNT,
   convertAmountWords,
+  correctMisreadDigits,
   DIMENSION,
   MEASURE,
   normalizeRange,
@@ -21,21 +22,22 @@ import {ADVERB, SIZE_WORD} from './vocabulary';
 
 const SIZE = `(?:${MEASURE}|${DIMENSION})`;
 const PARENTHESIS = String.raw`\([^()]{1,60}\)`;
-const UNIT_ADJECTIVES = `(?: ?(?:very |${ADVERB} )?(?:${SIZE_WORD}|${DIMENSION}(?:/${DIMENSION})?|packed|whole(?= cloves? garlic| heads?)),?(?= )){1,2}`;
+const UNIT_ADJECTIVES = `(?: ?(?:very |${ADVERB} )?(?:${SIZE_WORD}|${DIMENSION}(?:/${DIMENSION})?|good|packed|whole(?= cloves? garlic| heads?)),?(?= )){1,2}`;
 
 /** "about 2", "juice of 1" */
 const QUALIFIER = compilePattern`^(?:about|approx(?:imately|\.)?|around|roughly|at least|up to|~|(?:an? )?(?:scant|generous|heaping|heaped|good)(?= \d)|(?:[a-z]{1,12} ){0,4}(?:juice|zest|rind|peel|seeds|leaves|kernels|pulp|yolks?|whites?) (?:of|from)) ?(?=\d|(?:an?|half|one|two|three|four) )`;
 /** "2", "x2", "a few"; not "2%", "9-inch" or "3M" */
 const LEADING_AMOUNT = compilePattern`^(?!${DIMENSION}${WORD_END})(?:(?:[x×] ?)?${AMOUNT}(?=[ (×*]|[,;:](?!\d)|x[ \d]|[a-z]{4}|-?${UNIT}${WORD_END})|${VAGUE_AMOUNT}(?: of(?= ${UNIT} ))?(?= )|an?(?= ))`;
 /** The "x 400g" of "2 x 400g tins", the "(14 oz)" of "2 (14 oz) cans" */
-const PACKAGE_SIZE = compilePattern`^(?: ?[x×] ?${MEASURE}${WORD_END}|(?: ?\([^()]{1,20}\)| ${MEASURE})(?=(?:/${MEASURE}| ${PARENTHESIS})?(?:${UNIT_ADJECTIVES})? ${COUNT_UNIT} ))`;
+const PACKAGE_SIZE = compilePattern`^(?: ?[x×] ?${MEASURE}${WORD_END}|(?: ?\([^()]{1,20}\)| ${MEASURE})(?=(?:/${MEASURE}| ${PARENTHESIS})?(?:${UNIT_ADJECTIVES})? ${UNIT} ))`;
 const MULTIPLIER = /^ ?(?:x(?= )|[×*])/i;
 /** The "heaping" of "1 heaping cup" */
 const UNIT_ADJECTIVE = compilePattern`^${UNIT_ADJECTIVES}(?= ${UNIT} )`;
 /** "cups", "lb 5 oz", "cup plus 2 tbsp" */
 const MEASURE_WITH_ADDENDS = compilePattern`^[ -]?${MEASURE_UNIT}(?:(?:,? plus | ?[-–+] ?| and | to | minus | )${MEASURE}){0,3}${WORD_END}`;
+const ADDEND = compilePattern`^(?:,? plus | ?\+ ?)${MEASURE}${WORD_END}`;
 /** The same amount in other units: "/1lb 5oz", "(300 g)" */
-const CONVERSION = compilePattern`^(?:(?: ?/ ?| or )${SIZE}(?:(?: and |[ -])${MEASURE})?${WORD_END}| ?${PARENTHESIS}| or (?:two|so|more)(?= )){1,3}`;
+const CONVERSION = compilePattern`^(?:(?: ?/ ?| or )${SIZE}(?:(?: and |[ -])${MEASURE})?${WORD_END}| ?${PARENTHESIS}| (?:or (?:two|so|more)|each)${WORD_END}){1,3}`;
 /** A count unit needs a name after it: "4 cloves" are an item. */
 const UNIT_BEFORE_NAME = compilePattern`^[ -]?${COUNT_UNIT}(?=(?: ?${PARENTHESIS})?[:;]? (?!for |to |and |or (?!two|so))[^(])`;
 const CONTAINER_BEFORE_NAME = compilePattern`^ (?:${CONTAINER_UNIT}|piece|bunch|ball|slab|chunk)(?=(?: ?${PARENTHESIS})? [^(])`;
@@ -65,10 +67,11 @@ function scanUnits(scanner: Scanner): ScannedQuantity {
     scanner,
     measure ? CONTAINER_BEFORE_NAME : UNIT_BEFORE_NAME,
   );
+  const addend = scanner.consumePattern(ADDEND);
   const countConversion = scanner.consumePattern(CONVERSION);
   scanner.consumePattern(CONNECTOR);
   return {
-    quantityParts: [packageSize, measure, countUnit],
+    quantityParts: [packageSize, measure, countUnit, addend],
     notes: [
       measureAdjective,
       measureConversion,
@@ -85,7 +88,9 @@ export function extractLeadingQuantity(draft: ItemDraft): ItemDraft {
   }
   const qualifier = QUALIFIER.exec(draft.name)?.[0] ?? '';
   const scanner = new Scanner(
-    convertAmountWords(draft.name.slice(qualifier.length)),
+    convertAmountWords(
+      correctMisreadDigits(draft.name.slice(qualifier.length)),
+    ),
   );
   const amount = scanner.consumePattern(LEADING_AMOUNT).replace(/^[x×] ?/i, '');
   if (!amount && !UNIT_WITHOUT_AMOUNT.test(scanner.remainder)) {

@@ -1,5 +1,5 @@
 import {MEASURE} from './amounts';
-import {compilePattern, compileTable} from './patterns';
+import {compilePattern, compileTable, createAlternation} from './patterns';
 import {PRICE} from './prices';
 
 const WEEKDAY = '(?:mon|tues|wednes|thurs|fri|satur|sun)day';
@@ -46,10 +46,14 @@ const PAYMENT_LABEL = compileTable(`
   (?:cash|card|visa|mastercard|amex|debit|credit|contactless|ebt)(?: card| debit| credit| tend(?:ered)?)?,
   payment, paid, (?:total )?savings?, you saved, discount, coupon, items sold`);
 
-const RECIPE_FACT_LABEL = compileTable(`
-  (?:prep(?:aration)?|cook(?:ing)?|bak(?:e|ing)|total|active|rest(?:ing)?|chill(?:ing)?|additional)(?: time)?,
-  time, ready in, serves, servings?, serving size, yields?, makes, feeds,
-  calories, step`);
+const DURATION_LABEL = compileTable(`
+  (?:prep(?:aration)?|cook(?:ing)?|bake|total|active|rest(?:ing)?|chill(?:ing)?|additional)(?: time)?,
+  (?:baking )?time, ready in`);
+
+const COUNT_LABEL = compileTable(`
+  serves, servings?, serving size, yields?, makes, feeds, calories, step`);
+
+const DURATION = String.raw`\d{1,3}(?: ?[-–] ?\d{1,3})? ?(?:min(?:ute)?s?|h(?:ou)?rs?)`;
 
 const COOKING_VERB = compileTable(`
   add, bake, beat, blend, boil, bring, chop, combine, cook, cover, cut, drain,
@@ -60,7 +64,13 @@ const FIGURES = '[^a-z]*$';
 
 export const TOTAL_LINE = compilePattern`^${TOTAL_LABEL}(?:${FIGURES}|:| ${PRICE})`;
 export const PAYMENT_LINE = compilePattern`^${PAYMENT_LABEL}${FIGURES}`;
-export const RECIPE_FACT_LINE = compilePattern`^(?:${RECIPE_FACT_LABEL}(?::|$| ?(?:about )?\d)|(?:course|cuisine|author|difficulty|source):|\d{1,4} ?(?:servings|min(?:ute)?s?|h(?:ou)?rs?|kcal|calories)(?: \d{1,2} ?min(?:ute)?s?)?$)`;
+export const RECIPE_FACT_LINE = compilePattern`^${createAlternation([
+  `${DURATION_LABEL}(?::|$| ?${DURATION})`,
+  String.raw`${COUNT_LABEL}(?::|$| ?(?:about )?\d)`,
+  '(?:course|cuisine|author|difficulty|source):',
+  String.raw`\d{1,4} ?(?:servings|kcal|calories)$`,
+  `(?:${DURATION} ?){1,2}$`,
+])}`;
 
 /** Lines that are not items, wherever they stand. */
 export const NON_ITEM_PATTERNS: Record<string, RegExp> = {
@@ -70,7 +80,7 @@ export const NON_ITEM_PATTERNS: Record<string, RegExp> = {
   link: /^<?(?:https?:\/\/|www\.)\S*$|^\S{1,64}@\S{1,64}\.[a-z]{2,6}$|^!\[/i,
   date: compilePattern`^(?:week of |(?:${WEEKDAY}|[a-z]{3}),? )?(?:${MONTH}\.? \d{1,4}(?:st|nd|rd|th)?|\d{1,2}(?:st|nd|rd|th)? ${MONTH})${FIGURES}|^[\d/.:, -]{4,24}[ap]m$`,
   total: TOTAL_LINE,
-  payment: PAYMENT_LINE,
+  payment: compilePattern`^${PAYMENT_LABEL}[^a-z\d]{0,20}\d${FIGURES}`,
   measureOnly: compilePattern`^(?:x ?\d{1,3}|\d{1,3} ?x|${MEASURE}|${PRICE} [a-z])$`,
   unitPrice: compilePattern`^(?:${MEASURE}|\d{1,3}) ?(?:@|(?:x|at) ${PRICE}(?:$|/| ea))`,
   recipeFact: RECIPE_FACT_LINE,

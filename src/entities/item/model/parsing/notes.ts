@@ -1,8 +1,13 @@
 import {DIMENSION, MEASURE} from './amounts';
-import {BRACKETED_TEXT, hasOnlyAdjectives, splitClauses} from './clauses';
+import {
+  BRACKETED_TEXT,
+  COMMA,
+  hasOnlyAdjectives,
+  splitClauses,
+} from './clauses';
 import {addTrailingNotes, moveSuffixToNotes, type ItemDraft} from './ItemDraft';
 import {compilePattern, hasLetter, WORD_END} from './patterns';
-import {TRAILING_PRICE} from './prices';
+import {PRICE, TRAILING_PRICE} from './prices';
 import {DESCRIPTOR_LIKE_NAME, PREPARED_NAME} from './productNames';
 import {Scanner} from './Scanner';
 import {CONTAINER_UNIT} from './units';
@@ -16,18 +21,20 @@ import {
 
 const MAX_DESCRIPTOR_COUNT = 8;
 
-// A comma between digits is a decimal or thousands separator.
-const CLAUSE_SEPARATOR =
-  /(?<!\d),|,(?!\d)|[;—=]|:(?= |$)|(?<!\d):(?=\d)| (?:--?|–)(?: |$)|\.{3,}|…/g;
-const PREFIX = compilePattern`^(?:${REQUEST_PHRASE}|\d{6,14}) `;
+const CLAUSE_SEPARATOR = new RegExp(
+  String.raw`${COMMA.source}|[;—=…]|:(?= |$)|(?<!\d):(?=\d)| (?:--?|–)(?: |$)| \*(?=[a-z])|\.{3,}`,
+  'g',
+);
+const PREFIX = compilePattern`^(?:${REQUEST_PHRASE}|\d{6,14}|(?!\d)${PRICE}) `;
 const PREPARATION = `(?:very )?(?:${ADVERB}[ -](?:[a-z]{2,12}ed|ground|made|cut|torn|beaten)|${PREPARATION_WORD})`;
 const SIZE = `(?:${DIMENSION}|${MEASURE})`;
 const DESCRIPTOR_WORDS = `(?:${PREPARATION}|(?:very )?${SIZE_WORD}|${SIZE}(?:/${SIZE})?(?! 1))`;
 const DESCRIPTOR = compilePattern`^${DESCRIPTOR_WORDS},? (?:(?:and|or|then|&) (?:\d{1,2} )?|of )?`;
+const CONDITION_BEFORE_DESCRIPTOR = compilePattern`^(?!${PREPARATION_WORD})(fresh|ripe|raw|cold),? (${PREPARATION}|${SIZE_WORD}) `;
 const PACKAGED_QUANTITY = compilePattern`\b${CONTAINER_UNIT}$`;
-const TRAILING_REMARK = compilePattern` (?:${REMARK_OPENER}${WORD_END}|${PREPARATION}(?=$| (?:and|or|in|into|with|to|for|[a-z]{2,12}(?:ly|wise))\b))`;
+const TRAILING_REMARK = compilePattern` (?:${REMARK_OPENER}${WORD_END}|${PREPARATION}(?=$| (?:and|or|(?<!packed )in|into|with|to|for|according|[a-z]{2,12}(?:ly|wise))\b))`;
 
-/** Moves "don't forget the", or a receipt's product code, to the notes. */
+/** Moves a leading request ("pick up"), product code or price to the notes. */
 export function extractPrefix(draft: ItemDraft): ItemDraft {
   const prefix = PREFIX.exec(draft.name)?.[0] ?? '';
   const name = draft.name.slice(prefix.length);
@@ -68,7 +75,9 @@ export function extractBrackets(draft: ItemDraft): ItemDraft {
   return addTrailingNotes(
     draft,
     draft.name.replace(BRACKETED_TEXT, ' ').replace(/ +/g, ' '),
-    (draft.name.match(BRACKETED_TEXT) ?? []).map(text => text.slice(1, -1)),
+    (draft.name.match(BRACKETED_TEXT) ?? []).flatMap(text =>
+      text.slice(1, -1).split(COMMA),
+    ),
   );
 }
 
@@ -85,6 +94,14 @@ function startsWithProduct(text: string, quantity?: string): boolean {
     (PREPARED_NAME.test(text) &&
       (!quantity || PACKAGED_QUANTITY.test(quantity)))
   );
+}
+
+/** Rewrites "fresh chopped parsley" as "chopped fresh parsley". */
+export function moveDescriptorFirst(draft: ItemDraft): ItemDraft {
+  return {
+    ...draft,
+    name: draft.name.replace(CONDITION_BEFORE_DESCRIPTOR, '$2 $1 '),
+  };
 }
 
 /** Moves size and preparation words from the start of the name to the notes. */

@@ -10,8 +10,10 @@ import {
   extractPrefix,
   extractPrice,
   extractTrailingRemark,
+  moveDescriptorFirst,
 } from './notes';
 import {
+  extractTextAfterQuantity,
   extractTrailingQuantity,
   extractTrailingUnit,
   promoteQuantityNote,
@@ -27,15 +29,20 @@ const STEPS: ((draft: ItemDraft) => ItemDraft)[] = [
   extractBrackets,
   removeFinalPunctuation,
   extractTrailingRemark,
+  extractTextAfterQuantity,
   extractTrailingQuantity,
+  moveDescriptorFirst,
   extractDescriptors,
   extractTrailingUnit,
   promoteQuantityNote,
 ];
 
-/** Removes a full stop or a footnote mark, and keeps the dots of "A.1.". */
+/** Removes closing punctuation or a footnote mark, and keeps the dots of "A.1.". */
 function removeFinalPunctuation(draft: ItemDraft): ItemDraft {
-  return {...draft, name: draft.name.replace(/([^.* ]{2}) ?[.*]{1,2}$/, '$1')};
+  return {
+    ...draft,
+    name: draft.name.replace(/([^.*!? ]{2})(?: ?[.*!?]{1,3}| \))$/, '$1'),
+  };
 }
 
 function trimNote(note: string): string {

@@ -15,24 +15,26 @@ const QUANTITY_LIKE_PRODUCT = compileTable(`
   stem ginger, (?:can|tin|bottle|jar) openers?, bottle brush(?:es)?, tin foil,
   glass (?:cleaner|noodles), (?:sheet|loaf) (?:pan|cake|tin|mask)s?, roll on,
   head (?:and|&) shoulders, ear (?:plugs|buds|drops), bag clips,
-  (?:gallon|quart) (?:freezer |storage |ziploc )?bags`);
+  c batter(?:y|ies), t bones?, \\d{1,3} (?:watt|volt|ply),
+  (?:\\d{2} )?(?:gallon|quart) (?:freezer |storage |trash |ziploc )?bags`);
 
 /** Products whose first word reads as a size or a preparation. */
 const DESCRIPTOR_LIKE_PRODUCT = compileTable(`
   sliced (?:\\w{1,12} ){0,2}(?:bread|loaf), shredded (?:\\w{1,12} )?(?:coconut|wheat|suet),
   minced (?:beef|lamb|pork|veal|turkey|chicken|meat|steak),
   crushed (?:red pepper|red chil\\w{1,4}|chil\\w{1,4}|tomatoes|pineapple),
-  toasted sesame (?:seed )?oil, cold (?:brew|cuts?|cream|medicine|sore|pressed|smoked|(?:and|&) flu),
-  (?:medium|large|small)[ -](?:grain|curd|roast|cheddar|salsa|curry|dry|sherry|firm),
+  toasted sesame (?:seed )?oil,
+  medium[ -](?:grain|roast|cheddar|salsa|curry|dry|sherry|firm tofu),
+  (?:large|small)[ -]curd,
   (?:thick|thin) (?:cut|crust|cream|bleach|spaghetti|mints), jumbo (?:oats|shells),
-  big red, good humor, tiny teddy`);
+  big (?:red|mac), tiny teddy`);
 
 /** Products that are sold prepared, and that a recipe may prepare itself. */
 const PREPARED_PRODUCT = compileTable(`
   (?:chopped|diced|peeled|pur[eé]ed) (?:\\w{1,12} )?(?:tomatoes|chil\\w{1,4}|clams),
   (?:shredded|sliced|grated|crumbled) (?:\\w{1,12} )?(?:cheese|cheddar|mozzarella|parmesan|feta|swiss|provolone),
   (?:sliced|cooked) (?:ham|turkey|chicken|salami|pepperoni|prawns|shrimp|beetroot),
-  sliced (?:peaches|olives|mushrooms|pineapple), (?:sliced|slivered) almonds,
+  sliced (?:\\w{1,12} )?(?:peaches|olives|mushrooms|pineapple), (?:sliced|slivered) almonds,
   chopped (?:nuts|walnuts|pecans), minced garlic, mashed potato(?:es)?,
   crushed ice, (?:extra[ -]large|large|medium|jumbo) eggs`);
 

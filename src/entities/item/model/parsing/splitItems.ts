@@ -1,15 +1,21 @@
 import {normalizeDigits, parseQuantity} from './amounts';
-import {isRemark, splitClauses} from './clauses';
+import {COMMA, isRemark, splitClauses} from './clauses';
 import {isKnownItem} from './isKnownItem';
 import {hasLetter} from './patterns';
 import {COMPOUND_NAME} from './productNames';
 
+/** Longer text that the catalog does not recognise is taken for a remark. */
+const MAX_UNKNOWN_ITEM_WORD_COUNT = 4;
+
 const LIST_SEPARATOR = /[;；、，•]| [|·] /g;
-const COMMA = /(?<!\d),|,(?!\d)/g;
 const CONJUNCTION = /(?:^| )(?:and|&) /gi;
 
 function splitText(text: string, separator: RegExp): string[] {
   return splitClauses(text, separator).map(clause => clause.text);
+}
+
+function isShort(text: string): boolean {
+  return text.split(' ').length <= MAX_UNKNOWN_ITEM_WORD_COUNT;
 }
 
 function canBeItems(parts: string[]): boolean {
@@ -50,5 +56,8 @@ export function splitItems(text: string): string[] {
     return [text];
   }
   const parts = splitText(text, LIST_SEPARATOR);
-  return (canBeItems(parts) ? parts : [text]).flatMap(splitAtCommas);
+  const isList =
+    canBeItems(parts) &&
+    parts.every(part => isShort(part) || isKnownItem(part));
+  return (isList ? parts : [text]).flatMap(splitAtCommas);
 }

@@ -14,18 +14,18 @@ const MAX_HEADER_LENGTH = 500;
 const COMPLETED_CELL = /^(?:x|y|yes|true|1|done|[✓✔☑✅])$/i;
 
 const COLUMN_TITLES = {
-  name: `(?:grocery )?(?:item|product|ingredient|food|article)s?(?:[ _]?name)?, name, what`,
+  name: `(?:grocery )?(?:item|product|ingredient|food|article)s?(?:[ _]?name)?, name, description, what`,
   quantity: `quantity, quantities, qty, amount, count, number, how (?:many|much)`,
   unit: `units?, uom, measure`,
   completed: `done, bought, checked, got(?: it)?, purchased`,
-  note: `notes?, comments?, description, details, brand, size, price, cost, category, aisle, section, store`,
+  note: `notes?, comments?, details, brand, size, price, cost, category, aisle, section, store`,
 };
 
 type ColumnRole = keyof typeof COLUMN_TITLES;
 
 const COLUMN_PATTERNS = Object.entries(COLUMN_TITLES).map(([role, titles]) => ({
   role: role as ColumnRole,
-  pattern: compilePattern`^\W*${compileTable(titles)}(?: \(.*\))?\W*$`,
+  pattern: compilePattern`^\**${compileTable(titles)}(?: \(.*\))?[*.?]*$`,
 }));
 
 export interface TableHeader {
@@ -75,10 +75,13 @@ function createSkippedRow(cells: string[]): SourceLine {
 }
 
 function parseRow(cells: string[], {roles}: TableHeader): SourceLine {
+  const cellRoles = cells.length > 1 ? roles : ['name'];
   const getCells = (role: ColumnRole): string[] =>
-    cells.filter((cell, index) => cell && (roles[index] ?? 'note') === role);
+    cells.filter(
+      (cell, index) => cell && (cellRoles[index] ?? 'note') === role,
+    );
 
-  const nameText = getCells('name').join(', ');
+  const [nameText = '', ...descriptions] = getCells('name');
   if (
     !hasLetter(nameText) ||
     TOTAL_LINE.test(nameText) ||
@@ -87,6 +90,10 @@ function parseRow(cells: string[], {roles}: TableHeader): SourceLine {
     return createSkippedRow(cells);
   }
   const line = createSourceLine(nameText, false);
+  if (cells.filter(Boolean).length === 1) {
+    // A lone cell may be a heading or a footer, so it is classified as any line is.
+    return line;
+  }
   const parsed = parseItemFields(line.text);
   const quantityText = normalizeDigits(
     [...getCells('quantity'), ...getCells('unit')].join(' '),
@@ -95,7 +102,12 @@ function parseRow(cells: string[], {roles}: TableHeader): SourceLine {
     parseQuantity(quantityText) ?? quantityText,
     parsed.quantity,
   ].filter(Boolean);
-  const notes = [...otherQuantities, parsed.note, ...getCells('note')];
+  const notes = [
+    ...otherQuantities,
+    parsed.note,
+    ...descriptions,
+    ...getCells('note'),
+  ];
   return {
     ...line,
     isCompleted:

@@ -36,7 +36,8 @@ const UNIT_TABLES = {
     bunch/bunches, dash/dashes, dollop/dollops, drizzle/drizzles, drop/drops,
     glug/glugs, grating/gratings, grind/grinds, grinding/grindings,
     handful/handfuls, knob/knobs, pinch/pinches, splash/splashes,
-    spoonful/spoonfuls, sprig/sprigs, sprinkling/sprinklings, squeeze/squeezes`,
+    spoonful/spoonfuls, sprig/sprigs, sprinkle=sprinkling/sprinklings,
+    squeeze/squeezes`,
 };
 
 type UnitKind = keyof typeof UNIT_TABLES;

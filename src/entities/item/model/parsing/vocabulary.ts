@@ -3,10 +3,10 @@ import {compileTable} from './patterns';
 // Entries are regular expression sources, matched without regard to case.
 
 export const SIZE_WORD = compileTable(`
-  (?:small|medium|large)(?:(?:-| to |-to-|/| )(?:small|medium|large))?(?:[ -]sized?)?,
+  (?:sm|small|med|medium|large)(?:(?:-| to |-to-|/| )(?:small|med|medium|lg|large))?(?:[ -]sized?)?,
   extra[ -]large, x-?large, xl, lge?\\.?, med\\.?, md, sm\\.?, big, huge, jumbo,
   tiny, smallish, largish, thick, thin, (?:good|decent|thumb|bite|regular)[ -]sized?,
-  heaping, heaped, level, rounded, scant, generous, good(?![ -]quality), fat(?= garlic| cloves?)`);
+  heaping, heaped, level, rounded, scant, generous, fat(?= garlic| cloves?)`);
 
 /** What the cook does to an ingredient, or the state in which it is used. */
 export const PREPARATION_WORD = compileTable(`
@@ -17,10 +17,9 @@ export const PREPARATION_WORD = compileTable(`
   scrubbed, seeded, shaved, shelled, shredded, shucked, sieved, sifted, skinned,
   sliced, slivered, smashed, snipped, soaked, soft[ -]boiled, softened, steamed,
   stemmed, strained, thawed, toasted, torn, trimmed, uncooked, unpeeled,
-  unsifted, warmed, washed, whisked, zested, boiling(?! potato| onion), cold,
-  ice[ -]cold, lukewarm, tepid, warm, room[ -]temperature,
-  hot(?= water| milk| cooked| (?:\\w{1,12} )?(?:stock|broth)),
-  fresh[ -](?:ground|squeezed|grated|cracked),
+  unsifted, warmed, washed, whisked, zested, refrigerated, hot cooked,
+  room[ -]temp(?:erature)?, ground(?= (?:black |white )?pepper),
+  fresh[ -](?:ground|squeezed|cracked),
   (?:fine|thin|coarse)[ -](?:chopped|sliced|diced|grated)`);
 
 export const ADVERB = compileTable(`
@@ -44,7 +43,8 @@ export const ATTRIBUTE_WORD = compileTable(`
 export const REMARK_OPENER = compileTable(`
   for, to (?:taste|serve|garnish|decorate|finish|cover|coat|dust|drizzle|glaze|grease|sprinkle|make|yield|fry|top),
   as (?:needed|required|desired|necessary|(?:an? )?(?:garnish|accompaniment)),
-  if, such as, preferably, ideally, optional, divided, plus(?= \\w), about,
+  if, such as, preferably, ideally, optional, divided, please, plus(?= \\w),
+  \\+(?= \\d), about,
   approx(?:imately|\\.)?, at room temperature, room temperature, from, weighing,
   or (?:more|less|to taste|as needed|other|any|similar|an?|\\d\\S{0,9}),
   (?:cut|broken|torn|split) (?:into|in), (?:dissolved|mixed|combined|diluted|blended) (?:in|with)`);
@@ -53,13 +53,14 @@ export const REMARK_OPENER = compileTable(`
 export const CLAUSE_OPENER = compileTable(`
   or, with, without, in, into, at, on, to, as, but, not, no, only, any, each,
   like, including, either, unless, see, use, more, just, very, e\\.g\\.?, cut,
-  split, broken, left, juiced, separated, the(?= \\w{1,12} (?:ones?|kind)),
+  split, broken, left, aka, can be, plus, depending, enough, alternatively,
+  the(?= \\w{1,12} (?:ones?|kind)),
   (?:juice|zest) (?:and|of)`);
 
 /** Ends a remark after a comma: "stems removed", "juice only". */
 export const CLAUSE_CLOSER = compileTable(`
   removed, discarded, reserved, separated, only, attached, intact, on, off,
-  fine, ok, please`);
+  fine, ok`);
 
 /** Precedes an item in a message: "pick up milk". */
 export const REQUEST_PHRASE = compileTable(`
