@@ -21,8 +21,9 @@ import {createThemedStyles} from '@/shared/theme/createThemedStyles';
 import {radii, spacing} from '@/shared/theme/tokens';
 import {IconButton} from '@/shared/ui/IconButton';
 
+import {fitGrid, ZOOM_CONTROL_SIZE} from '../model/canvasFit';
 import {getMapSize} from '../model/mapLabels';
-import {useCanvasViewport} from './useCanvasViewport';
+import {useCanvasViewport, type CanvasDragHandler} from './useCanvasViewport';
 
 const MAX_CELL_SIZE = 32;
 const ZOOM_STEP = 1.8;
@@ -34,6 +35,7 @@ interface StoreCanvasProps {
   gridSize: Size;
   /** A grid point that the view follows while it is zoomed in. */
   focusPoint?: Point;
+  dragHandler?: CanvasDragHandler;
   style?: StyleProp<ViewStyle>;
   /** Draws the content for a cell side of `cellSize` dp. */
   children: (cellSize: number) => ReactNode;
@@ -43,6 +45,7 @@ interface StoreCanvasProps {
 export function StoreCanvas({
   gridSize,
   focusPoint,
+  dragHandler,
   style,
   children,
 }: StoreCanvasProps): ReactElement {
@@ -55,20 +58,22 @@ export function StoreCanvas({
     height: estimatedSide,
   };
 
-  const fittedCellSize = Math.min(
-    viewportSize.width / gridSize.width,
-    viewportSize.height / gridSize.height,
-  );
+  const fit = fitGrid(gridSize, viewportSize);
+  const {cellSize: fittedCellSize, contentSize, center} = fit;
+  const contentFrame = {
+    ...contentSize,
+    left: center.x - contentSize.width / 2,
+    top: center.y - contentSize.height / 2,
+  };
   const maxCellSize = Math.min(
     MAX_CELL_SIZE,
     MAX_BITMAP_PIXELS / pixelRatio / Math.max(gridSize.width, gridSize.height),
   );
   const maxZoom = Math.max(1, maxCellSize / fittedCellSize);
-  const contentSize = getMapSize(gridSize, fittedCellSize);
   const {gesture, animatedStyle, settledZoom, animateTo} = useCanvasViewport({
-    viewportSize,
-    contentSize,
+    fit,
     maxZoom,
+    dragHandler,
   });
   const drawnZoom = Math.min(settledZoom, maxZoom);
   const cellSize = fittedCellSize * drawnZoom;
@@ -99,13 +104,13 @@ export function StoreCanvas({
         <View
           testID="store-canvas"
           collapsable={false}
-          style={[styles.viewport, styles.centered]}
+          style={styles.viewport}
           onLayout={({nativeEvent: {layout}}) => {
-            if (layout.width > 0 && layout.height > 0) {
+            if (layout.width > ZOOM_CONTROL_SIZE && layout.height > 0) {
               setMeasuredSize({width: layout.width, height: layout.height});
             }
           }}>
-          <Animated.View style={[styles.centered, contentSize, animatedStyle]}>
+          <Animated.View style={[styles.content, contentFrame, animatedStyle]}>
             {/* The two scales cancel once a gesture settles, so text is sharp. */}
             <View
               style={[
@@ -150,7 +155,11 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.mapFloor,
   },
   viewport: {flex: 1},
-  centered: {alignItems: 'center', justifyContent: 'center'},
+  content: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   controls: {
     position: 'absolute',
     right: spacing.xs,
