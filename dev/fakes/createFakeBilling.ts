@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import {TRIAL_DAYS} from '@/entities/entitlement/model/plans';
 import {
   BillingError,
   type Billing,
@@ -20,6 +21,7 @@ const MODES = [
   'subscribed',
   'lapsed',
   'cancelled',
+  'pending',
   'slow',
   'refusing',
   'offline',
@@ -81,7 +83,7 @@ export function createFakeBilling({
 
   async function subscribe(): Promise<Entitlement> {
     const current = await getEntitlement();
-    if (current.pro) {
+    if (current.pro || mode.get() === 'pending') {
       return current;
     }
     if (mode.get() === 'cancelled') {
@@ -94,7 +96,9 @@ export function createFakeBilling({
       mode.set('subscribed');
     } else {
       await storage.setMany({
-        [TRIAL_END_KEY]: dayjs(clock.now()).add(1, 'week').toISOString(),
+        [TRIAL_END_KEY]: dayjs(clock.now())
+          .add(TRIAL_DAYS, 'day')
+          .toISOString(),
       });
     }
     return readEntitlement();

@@ -47,7 +47,7 @@ function describeFreePlan(
   if (entitlement?.pro) {
     return {
       subtitle: 'Connect to confirm your subscription',
-      terms: "Pro is paused until it's confirmed. Connect, then tap Restore.",
+      terms: 'Pro is paused until you reconnect.',
     };
   }
   if (entitlement?.trialEndsAt) {

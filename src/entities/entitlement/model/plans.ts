@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import {FREE_ACCENT_COLORS} from '@/entities/settings/model/accentColors';
+import {isFreeAccentColor} from '@/entities/settings/model/accentColors';
 import {
   DEFAULT_SETTINGS,
   type Settings,
@@ -45,21 +45,43 @@ export function getHistoryStartTime(plan: Plan, now: Date): number {
     : dayjs(now).subtract(plan.historyDays, 'day').startOf('day').valueOf();
 }
 
+const SETTING_FEATURES: Partial<Record<keyof Settings, ProFeature>> = {
+  accentColor: 'accentColors',
+  appIcon: 'appIcons',
+  routeStrategy: 'routeStrategies',
+  autoStaples: 'autoStaples',
+};
+
+/** Returns the feature that `plan` lacks for `value` of the setting `key`. */
+export function findMissingFeature<Key extends keyof Settings>(
+  plan: Plan,
+  key: Key,
+  value: Settings[Key],
+): ProFeature | undefined {
+  const feature = SETTING_FEATURES[key];
+  const isFreeValue =
+    key === 'accentColor'
+      ? isFreeAccentColor(String(value))
+      : value === DEFAULT_SETTINGS[key];
+  return feature && !isFreeValue && !plan.allowsFeature(feature)
+    ? feature
+    : undefined;
+}
+
 /** Replaces each setting that `plan` does not allow with its default. */
 export function restrictSettings(settings: Settings, plan: Plan): Settings {
-  const isFreeAccent = FREE_ACCENT_COLORS.some(
-    ({color}) => color === settings.accentColor,
-  );
-  const selectSource = (feature: ProFeature): Settings =>
-    plan.allowsFeature(feature) ? settings : DEFAULT_SETTINGS;
+  const getAllowedValue = <Key extends keyof Settings>(
+    key: Key,
+  ): Settings[Key] =>
+    findMissingFeature(plan, key, settings[key])
+      ? DEFAULT_SETTINGS[key]
+      : settings[key];
 
   return {
-    appearance: settings.appearance,
-    accentColor: isFreeAccent
-      ? settings.accentColor
-      : selectSource('accentColors').accentColor,
-    appIcon: selectSource('appIcons').appIcon,
-    routeStrategy: selectSource('routeStrategies').routeStrategy,
-    autoStaples: selectSource('autoStaples').autoStaples,
+    appearance: getAllowedValue('appearance'),
+    accentColor: getAllowedValue('accentColor'),
+    appIcon: getAllowedValue('appIcon'),
+    routeStrategy: getAllowedValue('routeStrategy'),
+    autoStaples: getAllowedValue('autoStaples'),
   };
 }

@@ -24,7 +24,7 @@ export const PRO_FEATURES: Record<ProFeature, FeatureSummary> = {
   routeStrategies: {
     icon: Route,
     title: 'Advanced routes',
-    description: 'Take the shortest walk, or pick up cold items last.',
+    description: 'The shortest walk, or cold items last.',
   },
   customStores: {
     icon: Store,

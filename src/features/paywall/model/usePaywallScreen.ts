@@ -85,6 +85,9 @@ export function usePaywallScreen(feature?: ProFeature): PaywallScreenModel {
     if (isBusy) {
       return isSlow ? 'slow' : 'pending';
     }
+    if (isPro && mutation.data === 'awaitingApproval') {
+      return 'subscribed';
+    }
     if (mutation.data || isPro) {
       return mutation.data;
     }

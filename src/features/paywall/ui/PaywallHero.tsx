@@ -11,8 +11,8 @@ import {Icon} from '@/shared/ui/Icon';
 import type {FeatureSummary} from '../model/proFeatures';
 
 const OFFER_TEXT = {
-  title: 'Get in, get it all, get home',
-  description: 'Shorter walks, every store and no limits.',
+  title: 'Shop faster with Pro',
+  description: 'Shorter walks, in every store.',
 };
 
 const SUBSCRIBER_TEXT = {
