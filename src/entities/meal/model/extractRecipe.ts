@@ -1,5 +1,4 @@
 import {decodeHTML} from 'entities/decode';
-import {Parser} from 'htmlparser2';
 import {jsonrepair} from 'jsonrepair';
 
 import {normalizeText} from '@/shared/lib/text';
@@ -14,8 +13,12 @@ type JsonObject = Record<string, unknown>;
 
 /** Bounds recursion; published documents nest fewer than 10 levels. */
 const MAX_JSON_DEPTH = 30;
+// Comments match too, so that a commented-out script is skipped.
+const SCRIPT_OR_COMMENT =
+  /<script(\s(?:"[^"]*"|'[^']*'|[^"'<>]){0,500})?>(?:(.*?)<\/script\s*>|.*)|<!--.*?(?:-->|$)/gis;
 const RECIPE_TYPE = /(?:^|[/:])recipe$/i;
-const LINE_BREAKING_TAGS = new Set(['br', 'div', 'li', 'p']);
+const LINE_BREAKING_TAG = /<\/?(?:br|div|li|p)\b[^<>]*>/gi;
+const TAG = /<\/?[a-z][^<>]*>/gi;
 
 function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null;
@@ -37,18 +40,10 @@ function parseLenientJson(text: string): unknown {
 
 /** Removes tags, and decodes entities that were encoded up to twice. */
 function convertHtmlToLines(html: string): string[] {
-  let text = '';
-  const breakLine = (tagName: string): void => {
-    text += LINE_BREAKING_TAGS.has(tagName) ? '\n' : '';
-  };
-  new Parser({
-    onopentagname: breakLine,
-    onclosetag: breakLine,
-    ontext(chunk) {
-      text += chunk;
-    },
-  }).end(decodeHTML(html));
-  return text.split('\n').map(normalizeText).filter(Boolean);
+  const text = decodeHTML(html)
+    .replace(LINE_BREAKING_TAG, '\n')
+    .replace(TAG, '');
+  return decodeHTML(text).split('\n').map(normalizeText).filter(Boolean);
 }
 
 /** A line break wraps one entry, unless several lines start with an amount. */
@@ -108,31 +103,12 @@ function findRecipe(value: unknown, depth: number = 0): ExtractedRecipe | null {
 
 /** Returns the first schema.org recipe with ingredients in a page's JSON-LD. */
 export function extractRecipe(html: string): ExtractedRecipe | null {
-  let recipe: ExtractedRecipe | null = null;
-  let scriptChunks: string[] | undefined;
-  const parser = new Parser(
-    {
-      onopentag(tagName, {type = ''}) {
-        if (tagName === 'script' && /ld\+json/i.test(decodeHTML(type))) {
-          scriptChunks = [];
-        }
-      },
-      ontext(chunk) {
-        scriptChunks?.push(chunk);
-      },
-      onclosetag() {
-        if (scriptChunks) {
-          recipe = findRecipe(parseLenientJson(scriptChunks.join('')));
-          scriptChunks = undefined;
-        }
-        if (recipe) {
-          parser.pause();
-        }
-      },
-    },
-    // Without decoding, the tokenizer skips from one tag to the next.
-    {decodeEntities: false},
-  );
-  parser.end(html);
-  return recipe;
+  for (const [, attributes = '', content] of html.matchAll(SCRIPT_OR_COMMENT)) {
+    const isJsonLd = content && /ld\+json/i.test(decodeHTML(attributes));
+    const recipe = isJsonLd && findRecipe(parseLenientJson(content));
+    if (recipe) {
+      return recipe;
+    }
+  }
+  return null;
 }
