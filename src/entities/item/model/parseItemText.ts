@@ -3,7 +3,11 @@ import {capitalizeFirstLetter} from '@/shared/lib/text';
 import {classifyLines} from './parsing/classifyLines';
 import type {ItemFields} from './parsing/ItemDraft';
 import {parseItemFields} from './parsing/parseItemFields';
-import {createSourceLines, type SourceLine} from './parsing/SourceLine';
+import {
+  createSourceLines,
+  excludeLines,
+  type SourceLine,
+} from './parsing/SourceLine';
 import {splitItems} from './parsing/splitItems';
 import {findTableHeader, parseTable} from './parsing/tables';
 
@@ -15,6 +19,9 @@ export interface ParsedItem extends ItemFields {
   selected: boolean;
 }
 
+/** More lines than this above a table are a list, not its caption. */
+const MAX_CAPTION_LINE_COUNT = 3;
+
 // The last alternative is a typed backslash and "n".
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]|(?:\\r)?\\n/;
 
@@ -24,8 +31,10 @@ function readLines(text: string): SourceLine[] {
   if (!header) {
     return createSourceLines(rawLines);
   }
+  const preamble = createSourceLines(rawLines.slice(0, header.lineIndex));
+  const isCaption = preamble.length <= MAX_CAPTION_LINE_COUNT;
   return [
-    ...createSourceLines(rawLines.slice(0, header.lineIndex)),
+    ...excludeLines(preamble, line => isCaption && line.marker === 'none'),
     ...parseTable(rawLines, header),
   ];
 }

@@ -22,7 +22,7 @@ export interface SourceLine {
 const CHAT_PREFIX =
   /^\[[\d/.:, ]{8,24}(?:[ap]m)?[\d/., ]{0,12}\] [^:]{1,30}: /i;
 const HEADING_MARKER = /^#{1,6}(?: |(?=[a-z]))/i;
-const BULLET_SYMBOL = String.raw`[-–—+>•◦‣⁃∙·●○▪▫■◆◇►▶➤→★\uf0a7\uf0b7]|\*(?!\*)|[o.](?= )`;
+const BULLET_SYMBOL = String.raw`[-–—+>•◦‣⁃∙·●○▪▫■◆◇►▶➤→★\uf0a7\uf0b7]|\*(?!\*)|[o.](?= (?!organics))`;
 const EMOJI = String.raw`[\ud83c-\ud83e][\udc00-\udfff]`;
 const ORDINAL = String.raw`\d{1,4}(?:\.?\)|\.(?!\d))|[a-z]\)`;
 const BULLET = compilePattern`^(?:(?:${BULLET_SYMBOL}|${EMOJI}|${ORDINAL})\ufe0f? ?){1,4}`;
@@ -30,7 +30,7 @@ const EMPTY_CHECKBOX = /^(?:\[ ?\]|\( ?\)|[☐□▢◻⬜❏❑◯]\ufe0f?) ?/;
 const TICKED_CHECKBOX = /^(?:\[[x✓✔]\]|\(x\)|[☑☒✅✓✔✗✘]\ufe0f?) ?/i;
 const TRAILING_TICK = / ?[✅✓✔]\ufe0f?$/;
 const STRIKETHROUGH = /^~~?([^~]+)~~?|\u0336/g;
-const EMPHASIS = /\*\*|__|^_|_$/g;
+const EMPHASIS = /\*\*|__|\b_|_\b/g;
 const QUOTED_CELL = /(?<=^|[,;] ?)"([^"]{0,200})"(?=[,;]|$)/g;
 const MARKDOWN_LINK = /\[([^[\]]{1,200})\](?=\(http)/g;
 const MARKER_OR_AMOUNT_CELL =

@@ -26,7 +26,7 @@ export const VAGUE_AMOUNT = compileTable(`
 
 export const MEASURE = `${AMOUNT}-? ?${MEASURE_UNIT}`;
 
-/** A length, which describes a size and never says how much to buy. */
+/** A length or an area: "9-inch", "20 x 30cm". */
 export const DIMENSION = String.raw`${AMOUNT}(?:[ -]?(?:x|×|by)[ -]?${AMOUNT})?[ -]?(?:inch(?:es)?|in\.?|cm|mm|["”″])(?:[ -](?:thick|long|wide))?`;
 
 const QUANTITY_TERM = String.raw`${AMOUNT}(?: ?[x×] ?${MEASURE}| \(${MEASURE}\)|[ -]?${MEASURE_UNIT}(?: ${MEASURE})?)?(?:(?: ${SIZE_WORD})?[ -]?${COUNT_UNIT})?`;
@@ -34,7 +34,9 @@ const QUANTITY_TERM = String.raw`${AMOUNT}(?: ?[x×] ?${MEASURE}| \(${MEASURE}\)
 /** A whole quantity that starts with a number: "2", "500 g + 1 cup". */
 export const QUANTITY = String.raw`${QUANTITY_TERM}(?: \+ ${AMOUNT}(?: ?${UNIT})?){0,5}`;
 
-const NUMBER_WORD = compilePattern`^${createAlternation(NUMBER_WORDS)}(?= |$)`;
+export const NUMBER_WORD = createAlternation(NUMBER_WORDS);
+
+const LEADING_NUMBER_WORD = compilePattern`^${NUMBER_WORD}(?= |$)`;
 const DOZENS = /^(?:an? |(\d{1,2}|1\/2) ?)?(?:dozen|doz\.?)(?= |$)/i;
 
 /** The first matching rule applies, after number words have become digits. */
@@ -74,7 +76,7 @@ export function correctMisreadDigits(text: string): string {
 
 /** Rewrites a leading amount in words, such as "half a dozen", in digits. */
 export function convertAmountWords(text: string): string {
-  const numberedText = text.replace(NUMBER_WORD, word =>
+  const numberedText = text.replace(LEADING_NUMBER_WORD, word =>
     String(NUMBER_WORDS.indexOf(word.toLowerCase()) + 1),
   );
   const rule = AMOUNT_PHRASES.find(([pattern]) => pattern.test(numberedText));

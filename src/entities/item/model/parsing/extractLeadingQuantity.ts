@@ -26,6 +26,8 @@ const UNIT_ADJECTIVES = `(?: ?(?:very |${ADVERB} )?(?:${SIZE_WORD}|${DIMENSION}(
 
 /** "about 2", "juice of 1" */
 const QUALIFIER = compilePattern`^(?:about|approx(?:imately|\.)?|around|roughly|at least|up to|~|(?:an? )?(?:scant|generous|heaping|heaped|good)(?= \d)|(?:[a-z]{1,12} ){0,4}(?:juice|zest|rind|peel|seeds|leaves|kernels|pulp|yolks?|whites?) (?:of|from)) ?(?=\d|(?:an?|half|one|two|three|four) )`;
+/** A length that says how much to buy: "5cm piece", "1 inch ginger" */
+const LENGTH_AMOUNT = compilePattern`^${AMOUNT} ?(?:cm|inch(?:es)?|in)(?=(?:/${DIMENSION})? (?:piece|knob|chunk|length|stick|of|(?:fresh )?(?:root )?ginger)\b)`;
 /** "2", "x2", "a few"; not "2%", "9-inch" or "3M" */
 const LEADING_AMOUNT = compilePattern`^(?!${DIMENSION}${WORD_END})(?:(?:[x×] ?)?${AMOUNT}(?=[ (×*]|[,;:](?!\d)|x[ \d]|[a-z]{4}|-?${UNIT}${WORD_END})|${VAGUE_AMOUNT}(?: of(?= ${UNIT} ))?(?= )|an?(?= ))`;
 /** The "x 400g" of "2 x 400g tins", the "(14 oz)" of "2 (14 oz) cans" */
@@ -92,7 +94,9 @@ export function extractLeadingQuantity(draft: ItemDraft): ItemDraft {
       correctMisreadDigits(draft.name.slice(qualifier.length)),
     ),
   );
-  const amount = scanner.consumePattern(LEADING_AMOUNT).replace(/^[x×] ?/i, '');
+  const amount =
+    scanner.consumePattern(LENGTH_AMOUNT) ||
+    scanner.consumePattern(LEADING_AMOUNT).replace(/^[x×] ?/i, '');
   if (!amount && !UNIT_WITHOUT_AMOUNT.test(scanner.remainder)) {
     return draft;
   }

@@ -27,7 +27,7 @@ const DESCRIPTOR_LIKE_PRODUCT = compileTable(`
   medium[ -](?:grain|roast|cheddar|salsa|curry|dry|sherry|firm tofu),
   (?:large|small)[ -]curd,
   (?:thick|thin) (?:cut|crust|cream|bleach|spaghetti|mints), jumbo (?:oats|shells),
-  big (?:red|mac), tiny teddy`);
+  \\d{2} gallon, \\d in 1, big (?:red|mac), tiny teddy`);
 
 /** Products that are sold prepared, and that a recipe may prepare itself. */
 const PREPARED_PRODUCT = compileTable(`

@@ -18,9 +18,11 @@ export const PREPARATION_WORD = compileTable(`
   sliced, slivered, smashed, snipped, soaked, soft[ -]boiled, softened, steamed,
   stemmed, strained, thawed, toasted, torn, trimmed, uncooked, unpeeled,
   unsifted, warmed, washed, whisked, zested, refrigerated, hot cooked,
-  room[ -]temp(?:erature)?, ground(?= (?:black |white )?pepper),
+  room[ -]temp(?:erature)?, pounded, saut[eé]ed, scalded,
+  (?:ground|cracked)(?= (?:black |white )?pepper),
+  (?:cold|(?:luke)?warm)(?= (?:\\w{1,12} )?(?:butter|milk)),
   fresh[ -](?:ground|squeezed|cracked),
-  (?:fine|thin|coarse)[ -](?:chopped|sliced|diced|grated)`);
+  (?:fine|thin|coarse|small)[ -](?:chopped|sliced|diced|grated)`);
 
 export const ADVERB = compileTable(`
   coarsely, finely, firmly, freshly, gently, lightly, loosely, roughly,
@@ -45,7 +47,7 @@ export const REMARK_OPENER = compileTable(`
   as (?:needed|required|desired|necessary|(?:an? )?(?:garnish|accompaniment)),
   if, such as, preferably, ideally, optional, divided, please, plus(?= \\w),
   \\+(?= \\d), about,
-  approx(?:imately|\\.)?, at room temperature, room temperature, from, weighing,
+  approx(?:imately|\\.)?, (?:at )?room temp(?:erature)?, from, weighing,
   or (?:more|less|to taste|as needed|other|any|similar|an?|\\d\\S{0,9}),
   (?:cut|broken|torn|split) (?:into|in), (?:dissolved|mixed|combined|diluted|blended) (?:in|with)`);
 
