@@ -13,6 +13,17 @@ export async function submitField(label: string, text: string) {
   await advanceTimers();
 }
 
+export async function setSwitch(name: string, value: boolean) {
+  await fireEvent(screen.getByRole('switch', {name}), 'valueChange', value);
+  await advanceTimers();
+}
+
+export function getControlLabels(role: string, name?: RegExp) {
+  return screen
+    .queryAllByRole(role, {name})
+    .map(control => control.props.accessibilityLabel);
+}
+
 async function readStoredData({storage}: FakeServices, key: string) {
   return JSON.parse((await storage.getItem(key))!).data;
 }

@@ -6,7 +6,7 @@ import {Chip} from '@/shared/ui/Chip';
 import {getCategory, type CategoryId} from '../model/Category';
 
 interface CategorySelectChipProps {
-  categoryId: CategoryId;
+  categoryId?: CategoryId;
   onPress: () => void;
 }
 
@@ -15,14 +15,14 @@ export function CategorySelectChip({
   categoryId,
   onPress,
 }: CategorySelectChipProps): ReactElement {
-  const {name, emoji} = getCategory(categoryId);
+  const category = categoryId && getCategory(categoryId);
 
   return (
     <Chip
-      isSelected
-      aria-label={`Category: ${name}`}
-      label={name}
-      emoji={emoji}
+      isSelected={category !== undefined}
+      aria-label={`Category: ${category?.name ?? 'automatic'}`}
+      label={category?.name ?? 'Category'}
+      emoji={category?.emoji}
       trailingIcon={ChevronDown}
       onPress={onPress}
     />

@@ -9,14 +9,17 @@ import {parseItemText} from './parseItemText';
 const MAX_ENTRY_LENGTH = 1000;
 
 /**
- * Parses the text of a one-line item field. The user typed it as an item, so a
- * line that an import would skip counts too.
+ * Parses the text of a one-line item field. The user typed it as an item, so it
+ * counts even if an import would skip all of it.
  */
 export function parseItemEntry(entry: string): ItemText[] {
   if (entry.length > MAX_ENTRY_LENGTH) {
     return [];
   }
-  return parseItemText(entry).map(({name, quantity, note}) => ({
+  const rows = parseItemText(entry);
+  const selectedRows = rows.filter(row => row.selected);
+  const itemRows = selectedRows.length > 0 ? selectedRows : rows;
+  return itemRows.map(({name, quantity, note}) => ({
     name,
     quantity,
     note,

@@ -25,7 +25,8 @@ export interface AddForm {
   /** Several when the entry is a list, such as "milk, eggs". */
   typedItems: ItemText[];
   hasInput: boolean;
-  categoryId: CategoryId;
+  /** Undefined until a name is typed or a category is chosen. */
+  categoryId?: CategoryId;
   quantity?: string;
   isQuantityFieldOpen: boolean;
   openQuantityField(): void;
@@ -44,22 +45,28 @@ export function useAddForm(): AddForm {
   );
   const [chosenCategoryId, setChosenCategoryId] = useState<CategoryId>();
   const [isQuantityFieldOpen, setIsQuantityFieldOpen] = useState(false);
-  const {control, handleSubmit, reset, setFocus} = useForm<AddFormValues>({
-    mode: 'onChange',
-    resolver: yupResolver(addFormSchema),
-    defaultValues: {entry: '', quantity: ''},
-  });
+  const {control, getValues, handleSubmit, reset, setFocus} =
+    useForm<AddFormValues>({
+      mode: 'onChange',
+      resolver: yupResolver(addFormSchema),
+      defaultValues: {entry: '', quantity: ''},
+    });
   const [entry, quantityText] = useWatch({
     control,
     name: ['entry', 'quantity'],
   });
   const typedItems = useMemo(() => parseItemEntry(entry), [entry]);
   const firstItem: ItemText = typedItems[0] ?? {name: ''};
-  const quantity = quantityText.trim() || firstItem.quantity;
+  const shownQuantity = quantityText.trim() || firstItem.quantity;
+  const inferredCategoryId = firstItem.name
+    ? resolveCategoryId({...firstItem, quantity: shownQuantity})
+    : undefined;
 
   /** The category and quantity controls apply to the first draft. */
   function addDrafts([firstDraft, ...otherDrafts]: ItemDraft[]): boolean {
-    const categoryId = chosenCategoryId ?? resolveCategoryId(firstDraft);
+    const quantity = getValues('quantity').trim() || firstDraft.quantity;
+    const categoryId =
+      chosenCategoryId ?? resolveCategoryId({...firstDraft, quantity});
     if (!addItems([{...firstDraft, quantity, categoryId}, ...otherDrafts])) {
       return false;
     }
@@ -79,8 +86,8 @@ export function useAddForm(): AddForm {
     control,
     typedItems,
     hasInput: (entry + quantityText).trim() !== '',
-    categoryId: chosenCategoryId ?? resolveCategoryId(firstItem),
-    quantity,
+    categoryId: chosenCategoryId ?? inferredCategoryId,
+    quantity: shownQuantity,
     isQuantityFieldOpen,
     openQuantityField: () => setIsQuantityFieldOpen(true),
     chooseCategory: setChosenCategoryId,
@@ -97,7 +104,7 @@ export function useAddForm(): AddForm {
       submitForm();
     },
     addSuggestedItem({name, categoryId, source}) {
-      addDrafts([{name, categoryId, source, note: firstItem.note}]);
+      addDrafts([{...firstItem, name, categoryId, source}]);
     },
   };
 }

@@ -30,7 +30,7 @@ export function AddFormFields({form}: {form: AddForm}): ReactElement {
         label="Item name"
         isLabelHidden
         icon={Search}
-        placeholder="Milk, or 2 lb chicken"
+        placeholder="e.g. milk, or 2 lb chicken"
         autoFocus
         autoCorrect={false}
         submitBehavior="submit"
@@ -73,7 +73,7 @@ export function AddFormFields({form}: {form: AddForm}): ReactElement {
           control={control}
           name="quantity"
           label="Quantity"
-          placeholder={quantity ?? '2, 500 g, 1 pack…'}
+          placeholder={quantity ?? 'e.g. 2, 500 g or 1 pack'}
           autoFocus
           autoCapitalize="none"
           submitBehavior="submit"
@@ -87,7 +87,7 @@ export function AddFormFields({form}: {form: AddForm}): ReactElement {
           onClose={() => setIsChoosingCategory(false)}>
           <CategoryChips
             role="radio"
-            selectedIds={[categoryId]}
+            selectedIds={categoryId && [categoryId]}
             onPress={chosenId => {
               form.chooseCategory(chosenId);
               setIsChoosingCategory(false);

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {createTrip} from '@dev/scenarios/sampleTrips';
-import {readStoredItems} from '@dev/testing/importActions';
+import {getControlLabels, readStoredItems} from '@dev/testing/importActions';
 import {fillField, pressButton, renderApp} from '@dev/testing/renderApp';
 
 const ADD_WITH_HISTORY = {
@@ -15,12 +15,6 @@ const ADD_WITH_HISTORY = {
   ],
 };
 
-function getButtonLabels(pattern) {
-  return screen
-    .queryAllByRole('button', {name: pattern})
-    .map(button => button.props.accessibilityLabel);
-}
-
 describe('Staples', () => {
   it('acceptance 7: offers Bread, bought in 3 of the last 5 trips', async () => {
     await renderApp({trips: ADD_WITH_HISTORY.trips});
@@ -28,7 +22,7 @@ describe('Staples', () => {
     await pressButton('Add');
 
     expect(screen.getByRole('heading', {name: 'Staples'})).toBeVisible();
-    expect(getButtonLabels(/^Add staple/)).toEqual([
+    expect(getControlLabels('button', /^Add staple/)).toEqual([
       'Add staple Bread',
       'Add staple Coffee',
     ]);
@@ -39,7 +33,9 @@ describe('Staples', () => {
 
     await pressButton('Add staple Bread');
 
-    expect(getButtonLabels(/^Add staple/)).toEqual(['Add staple Coffee']);
+    expect(getControlLabels('button', /^Add staple/)).toEqual([
+      'Add staple Coffee',
+    ]);
     expect(await readStoredItems(services)).toMatchObject([
       {name: 'Bread', source: 'staple'},
     ]);
@@ -50,7 +46,9 @@ describe('Staples', () => {
 
     await fillField('Item name', 'cofee');
 
-    expect(getButtonLabels(/^Add staple/)).toEqual(['Add staple Coffee']);
+    expect(getControlLabels('button', /^Add staple/)).toEqual([
+      'Add staple Coffee',
+    ]);
   });
 });
 
@@ -60,7 +58,7 @@ describe('search', () => {
 
     await fillField('Item name', 'chic');
 
-    expect(getButtonLabels(/^Add Chic/).slice(0, 2)).toEqual([
+    expect(getControlLabels('button', /^Add Chic/).slice(0, 2)).toEqual([
       'Add Chicory',
       expect.stringMatching(/^Add Chick/),
     ]);

@@ -99,7 +99,7 @@ describe('adding an item', () => {
     expect(await readStoredItems(services)).toEqual([]);
   });
 
-  it.each(['Hummus', 'Asparagus', 'Sea bass'])(
+  it.each(['Hummus', 'Asparagus', 'Sea bass', '409'])(
     'keeps %s as typed',
     async name => {
       const services = await renderApp(ADD_SCREEN);
@@ -112,12 +112,17 @@ describe('adding an item', () => {
 });
 
 describe('the category', () => {
-  it('is filled in while the user types', async () => {
+  it.each([
+    ['frozen peas', 'Frozen'],
+    ['2 tomatoes', 'Produce'],
+    ['2 cans tomatoes', 'Canned'],
+    ['6 cans cola', 'Beverages'],
+  ])('is filled in for "%s" as %s', async (entry, expected) => {
     await renderApp(ADD_SCREEN);
 
-    await fillField('Item name', 'frozen peas');
+    await fillField('Item name', entry);
 
-    expect(screen.getByLabelText('Category: Frozen')).toBeVisible();
+    expect(screen.getByLabelText(`Category: ${expected}`)).toBeVisible();
   });
 
   it('remembers a correction after a relaunch', async () => {

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {CategoryTile} from '@/entities/category/ui/CategoryTile';
-import {foldCase, formatCount, removeAccents} from '@/shared/lib/text';
+import {formatCount, removeAccents} from '@/shared/lib/text';
 import {spacing} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Badge} from '@/shared/ui/Badge';
@@ -18,11 +18,13 @@ interface SuggestionRowProps {
   onPress: () => void;
 }
 
-function getMatchedPrefix(name: string, query: string): string {
-  const prefix = name.slice(0, query.length);
-  const isMatch =
-    removeAccents(foldCase(prefix)) === removeAccents(foldCase(query));
-  return isMatch ? prefix : '';
+/** Returns the range of `name` where a word starts with `query`, or an empty one. */
+function findMatchRange(name: string, query: string): [number, number] {
+  const [text, pattern] = [name, query].map(
+    value => ` ${removeAccents(value).normalize().toLowerCase()}`,
+  );
+  const start = text.indexOf(pattern);
+  return start < 0 ? [0, 0] : [start, start + query.length];
 }
 
 export function SuggestionRow({
@@ -30,7 +32,7 @@ export function SuggestionRow({
   query,
   onPress,
 }: SuggestionRowProps): ReactElement {
-  const prefix = getMatchedPrefix(name, query);
+  const [start, end] = findMatchRange(name, query);
   const subtitle =
     boughtCount > 0
       ? `Bought ${formatCount(boughtCount, 'time')} · ${locationName}`
@@ -45,8 +47,9 @@ export function SuggestionRow({
       <CategoryTile categoryId={categoryId} />
       <View style={styles.text}>
         <AppText>
-          <AppText variant="strong">{prefix}</AppText>
-          {name.slice(prefix.length)}
+          {name.slice(0, start)}
+          <AppText variant="strong">{name.slice(start, end)}</AppText>
+          {name.slice(end)}
         </AppText>
         <AppText variant="caption" color="secondaryText">
           {subtitle}
