@@ -3,6 +3,14 @@ import type {Services} from '@/shared/services/Services';
 import {createFakeBilling, type FakeBilling} from './createFakeBilling';
 import {createFakeClock} from './createFakeClock';
 import {
+  createFakeCommunityApi,
+  type FakeCommunityApi,
+} from './createFakeCommunityApi';
+import {
+  createFakeCommunitySocket,
+  type FakeCommunitySocket,
+} from './createFakeCommunitySocket';
+import {
   createFakeConnectivity,
   type FakeConnectivity,
 } from './createFakeConnectivity';
@@ -14,7 +22,12 @@ import {
   createFakeImportServices,
   type FakeImportServices,
 } from './createFakeImportServices';
+import {createFakeLocation, type FakeLocation} from './createFakeLocation';
 import {createFakeStorage, type FakeStorage} from './createFakeStorage';
+import {
+  createFakeTokenStorage,
+  type FakeTokenStorage,
+} from './createFakeTokenStorage';
 import {DEVELOPMENT_CONFIG} from './developmentConfig';
 import type {ModeControl} from './ModeControl';
 
@@ -24,6 +37,10 @@ export type FakeServices = Services &
     storage: FakeStorage;
     billing: FakeBilling;
     connectivity: FakeConnectivity;
+    communityApi: FakeCommunityApi;
+    communitySocket: FakeCommunitySocket;
+    tokenStorage: FakeTokenStorage;
+    location: FakeLocation;
   };
 
 /** A mode for any of the fakes that have modes, by service name. */
@@ -47,6 +64,10 @@ export function createFakeServices(
     clock,
     connectivity: createFakeConnectivity(),
     billing: createFakeBilling({clock, storage}),
+    communityApi: createFakeCommunityApi(),
+    communitySocket: createFakeCommunitySocket(),
+    tokenStorage: createFakeTokenStorage(),
+    location: createFakeLocation(),
     splash: {hide() {}},
     haptics: {playLightImpact() {}, playSuccess() {}},
     keepAwake: {activate() {}, deactivate() {}},

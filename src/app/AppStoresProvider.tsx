@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 
+import {SessionStoreProvider} from '@/entities/account/model/sessionStore';
 import {EntitlementStoreProvider} from '@/entities/entitlement/model/entitlementStore';
 import {CategoryChoiceStoreProvider} from '@/entities/item/model/categoryChoiceStore';
 import {ListStoreProvider} from '@/entities/list/model/listStore';
@@ -34,7 +35,9 @@ export function AppStoresProvider({
                     <CommunityPreferencesStoreProvider
                       value={appStores.communityPreferences}>
                       <EntitlementStoreProvider value={appStores.entitlement}>
-                        {children}
+                        <SessionStoreProvider value={appStores.session}>
+                          {children}
+                        </SessionStoreProvider>
                       </EntitlementStoreProvider>
                     </CommunityPreferencesStoreProvider>
                   </PreferencesStoreProvider>

@@ -1,6 +1,10 @@
 import type {StoreApi} from 'zustand';
 
 import {
+  createSessionStore,
+  type SessionState,
+} from '@/entities/account/model/sessionStore';
+import {
   createEntitlementStore,
   type EntitlementState,
 } from '@/entities/entitlement/model/entitlementStore';
@@ -44,6 +48,7 @@ export interface AppStores {
   preferences: StoreApi<PreferencesState>;
   communityPreferences: StoreApi<CommunityPreferencesState>;
   entitlement: StoreApi<EntitlementState>;
+  session: StoreApi<SessionState>;
 }
 
 /** Reads everything that the list needs. Past trips load afterwards. */
@@ -61,5 +66,6 @@ export async function loadAppStores(services: Services): Promise<AppStores> {
     preferences: await createPreferencesStore(persistence),
     communityPreferences: await createCommunityPreferencesStore(persistence),
     entitlement: await createEntitlementStore(persistence, services),
+    session: createSessionStore(services.tokenStorage),
   };
 }

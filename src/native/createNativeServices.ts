@@ -1,6 +1,7 @@
 import type {AppConfig, Services} from '@/shared/services/Services';
 
 import {appIconSwitcher} from './appIconSwitcher';
+import {createCommunityServices} from './createCommunityServices';
 import {createConnectivity} from './createConnectivity';
 import {createExportServices} from './createExportServices';
 import {createImportServices} from './createImportServices';
@@ -29,5 +30,6 @@ export function createNativeServices(config: AppConfig): Services {
     BlurView: NativeBlurView,
     ...createImportServices(),
     ...createExportServices(),
+    ...createCommunityServices(config.apiBaseUrl),
   };
 }

@@ -5,6 +5,7 @@ import {createRequiredContext} from '@/shared/lib/createRequiredContext';
 import type {AppIconSwitcher} from './AppIconSwitcher';
 import type {Billing} from './Billing';
 import type {BlurViewProps} from './BlurView';
+import type {CommunityServices} from './CommunityServices';
 import type {
   Clock,
   Connectivity,
@@ -24,7 +25,8 @@ export interface AppConfig {
 }
 
 /** Everything outside JavaScript that the app uses. An entry point builds it. */
-export interface Services extends ImportServices, ExportServices {
+export interface Services
+  extends ImportServices, ExportServices, CommunityServices {
   config: AppConfig;
   storage: KeyValueStorage;
   clock: Clock;

@@ -30,6 +30,8 @@ export const COMMUNITY_PREFERENCES_FORMAT: StoredFormat<CommunityPreferences> =
 
 interface CommunityPreferencesActions {
   updateCommunityPreferences(changes: Partial<CommunityPreferences>): void;
+  hideAuthor(author: CommunityPreferences['hiddenAuthors'][number]): void;
+  unhideAuthor(authorId: string): void;
 }
 
 export type CommunityPreferencesState = CommunityPreferences &
@@ -42,9 +44,17 @@ export function createCommunityPreferencesStore(
     persistence,
     COMMUNITY_PREFERENCES_FORMAT,
     {hiddenAuthors: []},
-    (set): CommunityPreferencesActions => ({
-      updateCommunityPreferences: changes => set(changes),
-    }),
+    (set, get): CommunityPreferencesActions => {
+      const omitAuthor = (authorId: string) =>
+        get().hiddenAuthors.filter(author => author.authorId !== authorId);
+
+      return {
+        updateCommunityPreferences: changes => set(changes),
+        hideAuthor: author =>
+          set({hiddenAuthors: [...omitAuthor(author.authorId), author]}),
+        unhideAuthor: authorId => set({hiddenAuthors: omitAuthor(authorId)}),
+      };
+    },
   );
 }
 

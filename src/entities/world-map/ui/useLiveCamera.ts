@@ -25,7 +25,7 @@ import {
 } from '../model/projection';
 import type {MapViewport} from '../model/useMapViewport';
 
-const MOVE_TIMING = {duration: 350, easing: Easing.out(Easing.cubic)};
+export const MOVE_TIMING = {duration: 350, easing: Easing.out(Easing.cubic)};
 /** A cubic ease-out starts at three times its mean speed, matching the finger. */
 const FLING_SECONDS = MOVE_TIMING.duration / 1000 / 3;
 const PAN_ACTIVATION_DISTANCE = 8;
