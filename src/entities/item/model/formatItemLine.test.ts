@@ -92,8 +92,8 @@ describe('formatItemLine', () => {
     );
   });
 
-  it('writes a line that imports unchanged', () => {
-    fc.assert(
+  it('writes a line that imports unchanged', async () => {
+    await fc.assert(
       fc.property(itemArbitrary, item => {
         expect(parseItemText(formatItemLine(item))).toEqual([
           getExpectedRow(item),
@@ -103,7 +103,7 @@ describe('formatItemLine', () => {
     );
   });
 
-  it('writes lines that import unchanged below a title and headings', () => {
+  it('writes lines that import unchanged below a title and headings', async () => {
     const title = 'Shopping list · Corner Fresh';
     const groupArbitrary = fc.record({
       heading: fc.constantFrom(
@@ -115,7 +115,7 @@ describe('formatItemLine', () => {
       items: fc.array(itemArbitrary, {minLength: 1, maxLength: 4}),
     });
 
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(groupArbitrary, {maxLength: 4}), groups => {
         const lines = groups.flatMap(({heading, items}) => [
           '',

@@ -117,6 +117,12 @@ describe('parseItemText tables', () => {
     expect(getSelectedLabels(text)).toEqual(['Milk, 2', 'Flour, 1 kg']);
   });
 
+  it('reads the rows after an unclosed quotation mark', () => {
+    expect(getSelectedLabels('Item\tQty', '"Milk\t2', 'Flour\t1 kg')).toContain(
+      'Flour, 1 kg',
+    );
+  });
+
   it('keeps the cells of other columns in the note', () => {
     expect(parseItemText('Item,Qty,Brand\nMilk,a lot,own label')).toEqual([
       {name: 'Item, Qty, Brand', selected: false},

@@ -9,9 +9,10 @@ const RUN_OPTIONS = {seed: 4, numRuns: 1000};
 // Words that the parser may move to another field and never rewrites.
 const WORDS = `milk eggs garlic tomatoes молоко large fresh chopped finely cup
   cans cloves lb pinch inch about for to taste or plus each buy juice total
-  item qty dairy ingredients method`.split(/\s+/);
+  item dairy ingredients method`.split(/\s+/);
+// Numbers, punctuation, and the words that only connect a quantity to a name.
 const SYMBOLS = `2 1/2 ½ 0,5 2-3 $2.49 2% , ; : ( ) [ ] - — + / " “ ” | * ☐ of
-  a x`.split(/\s+/);
+  a x qty`.split(/\s+/);
 
 const lineArbitrary = fc
   .array(
@@ -31,8 +32,8 @@ function listWords(text) {
 }
 
 describe('parseItemText properties', () => {
-  it('gives every row a name, whatever the text', () => {
-    fc.assert(
+  it('gives every row a name, whatever the text', async () => {
+    await fc.assert(
       fc.property(
         fc.array(fc.oneof(lineArbitrary, unicodeArbitrary)),
         lines => {
@@ -47,8 +48,8 @@ describe('parseItemText properties', () => {
     );
   });
 
-  it('returns at least one row for each non-blank line', () => {
-    fc.assert(
+  it('returns at least one row for each non-blank line', async () => {
+    await fc.assert(
       fc.property(fc.array(fc.oneof(lineArbitrary, fc.string())), lines => {
         const text = lines.join('\n');
         const nonBlankLines = text.split(/\n|\\n/).filter(normalizeText);
@@ -64,8 +65,8 @@ describe('parseItemText properties', () => {
   it.each([
     ['a list', ''],
     ['a table', 'Item\tQty\tDone\n'],
-  ])('keeps every typed word of %s in some field', (_, header) => {
-    fc.assert(
+  ])('keeps every typed word of %s in some field', async (_, header) => {
+    await fc.assert(
       fc.property(fc.array(lineArbitrary), lines => {
         const text = header + lines.join('\n');
 

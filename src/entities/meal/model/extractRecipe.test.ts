@@ -113,8 +113,8 @@ describe('extractRecipe', () => {
     expect(extractRecipe(html)).toBeNull();
   });
 
-  it('accepts any JSON value as the name and the ingredients', () => {
-    fc.assert(
+  it('accepts any JSON value as the name and the ingredients', async () => {
+    await fc.assert(
       fc.property(fc.jsonValue(), fc.jsonValue(), (name, recipeIngredient) => {
         expect(() =>
           extractFromJson({...RECIPE_NODE, name, recipeIngredient}),

@@ -32,6 +32,7 @@ const TRAILING_TICK = / ?[✅✓✔]\ufe0f?$/;
 const STRIKETHROUGH = /^~~?([^~]+)~~?|\u0336/g;
 const EMPHASIS = /\*\*|__|\b_|_\b/g;
 const QUOTED_CELL = /(?<=^|[,;] ?)"([^"]{0,200})"(?=[,;]|$)/g;
+const MARKDOWN_TABLE_ROW = /^\|.*\|$/;
 const MARKDOWN_LINK = /\[([^[\]]{1,200})\](?=\(http)/g;
 const MARKER_OR_AMOUNT_CELL =
   /^(?:.\ufe0f?|[a-z]\)|[-\d\s.,/)[\]x¼-¾]{1,12})$/i;
@@ -54,7 +55,7 @@ function getMarker(
 /** Joins a row's cells with commas, except after a list marker or an amount. */
 function joinCells(rawLine: string): string {
   const [firstCell = '', ...cells] = rawLine
-    .split(rawLine.trimEnd().endsWith('|') ? '|' : '\t')
+    .split(MARKDOWN_TABLE_ROW.test(rawLine.trim()) ? '|' : '\t')
     .map(normalizeText)
     .filter(Boolean);
   const separator = MARKER_OR_AMOUNT_CELL.test(firstCell) ? ' ' : ', ';

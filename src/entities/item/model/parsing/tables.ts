@@ -12,6 +12,7 @@ const DELIMITERS = ['\t', '|', ';', ','];
 const MAX_HEADER_LINE_INDEX = 20;
 const MAX_HEADER_LENGTH = 500;
 const COMPLETED_CELL = /^(?:x|y|yes|true|1|done|[✓✔☑✅])$/i;
+const PENDING_CELL = /^(?:n|no|false|0|[-☐])$/i;
 
 const COLUMN_TITLES = {
   name: `(?:grocery )?(?:item|product|ingredient|food|article)s?(?:[ _]?name)?, name, description, what`,
@@ -35,9 +36,14 @@ export interface TableHeader {
 }
 
 function parseRows(text: string, delimiter: string): string[][] {
-  return Papa.parse<string[]>(text, {delimiter, newline: '\n'}).data.map(
-    cells => cells.map(normalizeText),
-  );
+  const options = {delimiter, newline: '\n'} as const;
+  const {data, errors} = Papa.parse<string[]>(text, options);
+  // An unclosed quotation mark would absorb later rows. Fast mode ignores quoting.
+  const rows =
+    errors.length > 0
+      ? Papa.parse<string[]>(text, {...options, fastMode: true}).data
+      : data;
+  return rows.map(cells => cells.map(normalizeText));
 }
 
 function findColumnRole(title: string): ColumnRole | undefined {
@@ -107,6 +113,9 @@ function parseRow(cells: string[], {roles}: TableHeader): SourceLine {
     parsed.note,
     ...descriptions,
     ...getCells('note'),
+    ...getCells('completed').filter(
+      cell => !COMPLETED_CELL.test(cell) && !PENDING_CELL.test(cell),
+    ),
   ];
   return {
     ...line,
