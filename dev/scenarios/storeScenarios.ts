@@ -85,7 +85,7 @@ export const STORE_SCENARIOS: Record<string, () => Scenario> = {
   editor: () => EDITOR,
   'editor-new': () => NEW_STORE_EDITOR,
   'editor-row': () => addPresses(NEW_STORE_EDITOR, 'Add aisles', '20'),
-  'editor-row-no-room': () => addPresses(EDITOR, 'Add a row of aisles', '20'),
+  'editor-row-no-room': () => addPresses(EDITOR, 'Add row of aisles', '20'),
   'editor-departments': () =>
     addPresses(
       NEW_STORE_EDITOR,

@@ -63,6 +63,8 @@ export function AisleRowSheet({
           />
         </View>
       )}
+      {/* Above the controls, so that they stay under the thumb when it appears. */}
+      {refusal && <Banner tone="warning" message={refusal} />}
       <View style={styles.fieldRow}>
         <View style={styles.count}>
           <StepperField
@@ -104,7 +106,6 @@ export function AisleRowSheet({
           onPress={() => setOption('isReversed', !values.isReversed)}
         />
       </ChipGroup>
-      {refusal && <Banner tone="warning" message={refusal} />}
       <Button
         label={`Add ${aisles ? formatCount(aisles.length, 'aisle') : 'row'}`}
         isDisabled={!aisles}

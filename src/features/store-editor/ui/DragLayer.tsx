@@ -4,7 +4,7 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {layOutEndpoints} from '@/entities/store/model/mapLabels';
 import type {Store} from '@/entities/store/model/Store';
-import {scaleRect, type Rect} from '@/shared/lib/geometry';
+import {clampNumber, scaleRect, type Rect} from '@/shared/lib/geometry';
 import type {ThemeColors} from '@/shared/theme/createTheme';
 import {createThemedStyles} from '@/shared/theme/createThemedStyles';
 import {useTheme} from '@/shared/theme/ThemeProvider';
@@ -16,7 +16,8 @@ import {ENDPOINTS} from '../model/storeElements';
 import {ENDPOINT_COLORS} from './EditorDrawing';
 import type {ElementDrag} from './useElementDrag';
 
-const HANDLE_SIZE = 14;
+const MIN_HANDLE_SIZE = 8;
+const MAX_HANDLE_SIZE = 14;
 const FRAME_BORDER_WIDTH = 2;
 const AISLE_RADIUS = 5;
 const EMPTY_RECT = {x: 0, y: 0, w: 0, h: 0};
@@ -113,16 +114,9 @@ export function DragLayer({
             getFrameStyle(selected.frame, cellSize),
             selectionStyle,
           ]}>
-          {selected.isResizable &&
-            CORNERS.map(({x, y}) => (
-              <View
-                key={`${x},${y}`}
-                style={[
-                  styles.handle,
-                  {left: `${x * 100}%`, top: `${y * 100}%`},
-                ]}
-              />
-            ))}
+          {selected.isResizable && (
+            <ResizeHandles rect={scaleRect(selected.rect, cellSize)} />
+          )}
         </Animated.View>
       )}
       <Animated.View style={[styles.origin, originStyle]} />
@@ -132,6 +126,31 @@ export function DragLayer({
       />
     </View>
   );
+}
+
+/** The handles shrink on a thin aisle, so that they do not cover it. */
+function ResizeHandles({rect}: {rect: Rect}): ReactElement[] {
+  const styles = useStyles();
+  const size = clampNumber(
+    Math.min(rect.w, rect.h) - 2 * FRAME_BORDER_WIDTH,
+    MIN_HANDLE_SIZE,
+    MAX_HANDLE_SIZE,
+  );
+
+  return CORNERS.map(({x, y}) => (
+    <View
+      key={`${x},${y}`}
+      style={[
+        styles.handle,
+        {
+          left: x * rect.w - size / 2 - FRAME_BORDER_WIDTH,
+          top: y * rect.h - size / 2 - FRAME_BORDER_WIDTH,
+          width: size,
+          height: size,
+        },
+      ]}
+    />
+  ));
 }
 
 const useStyles = createThemedStyles(colors => ({
@@ -148,9 +167,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   handle: {
     position: 'absolute',
-    width: HANDLE_SIZE,
-    height: HANDLE_SIZE,
-    margin: -HANDLE_SIZE / 2,
     borderWidth: FRAME_BORDER_WIDTH,
     borderColor: colors.text,
     borderRadius: radii.pill,

@@ -6,6 +6,7 @@ import {AisleTargets} from '@/entities/store/ui/AisleTargets';
 import {MapTarget} from '@/entities/store/ui/MapTarget';
 import {StoreCanvas} from '@/entities/store/ui/StoreCanvas';
 import {getRectCenter} from '@/shared/lib/geometry';
+import {createThemedStyles} from '@/shared/theme/createThemedStyles';
 import {spacing} from '@/shared/theme/tokens';
 
 import {ENDPOINTS} from '../model/storeElements';
@@ -16,6 +17,7 @@ import {EmptyFloorPrompt} from './EmptyFloorPrompt';
 import {useElementDrag} from './useElementDrag';
 
 export function EditorCanvas({model}: {model: StoreEditorModel}): ReactElement {
+  const styles = useStyles();
   const {editor, selection} = model;
   const {draft} = editor;
   const {scene, preview, handler} = useElementDrag(model.commands.dropElement);
@@ -74,6 +76,11 @@ export function EditorCanvas({model}: {model: StoreEditorModel}): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  canvas: {flex: 1, marginHorizontal: spacing.sm, marginBottom: spacing.sm},
-});
+const useStyles = createThemedStyles(colors => ({
+  canvas: {
+    flex: 1,
+    marginHorizontal: spacing.sm,
+    marginBottom: spacing.sm,
+    backgroundColor: colors.inset,
+  },
+}));

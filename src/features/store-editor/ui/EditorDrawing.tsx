@@ -156,13 +156,13 @@ function FloorGrid({
         width={width - 1}
         height={height - 1}
         rx={6}
-        fill="none"
+        fill={colors.mapFloor}
         stroke={colors.outline}
       />
       <Path
         d={rowPaths.join('')}
         stroke={colors.outline}
-        strokeWidth={1.25}
+        strokeWidth={1.6}
         strokeLinecap="round"
         strokeDasharray={[dotLength, dotSpacing - dotLength]}
       />

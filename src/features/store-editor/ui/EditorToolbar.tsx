@@ -24,7 +24,7 @@ export function EditorToolbar({
   const tools = [
     {
       title: 'Add row',
-      label: 'Add a row of aisles',
+      label: 'Add row of aisles',
       icon: Columns3,
       onPress: () => openSheet({name: 'row'}),
     },

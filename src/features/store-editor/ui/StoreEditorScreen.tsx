@@ -17,10 +17,13 @@ import {useStoreEditorScreen} from '../model/useStoreEditorScreen';
 import {EditorCanvas} from './EditorCanvas';
 import {EditorPanel} from './EditorPanel';
 import {EditorSheets} from './EditorSheets';
+import {GestureHint} from './GestureHint';
 import {StoreSummaryBar} from './StoreSummaryBar';
 
 /** A narrower header, in dp, has room for a one-word title only. */
 const MIN_WIDTH_FOR_FULL_TITLE = 350;
+/** A shorter window, in dp, gives the hint's line to the map. */
+const MIN_HEIGHT_FOR_HINT = 700;
 
 /** There is one stored draft, so another store's must be resolved first. */
 export function StoreEditorScreen({
@@ -62,7 +65,7 @@ export function StoreEditorScreen({
 function StoreEditor({storeId}: {storeId?: string}): ReactElement {
   const model = useStoreEditorScreen(storeId);
   const {editor} = model;
-  const {width} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
   const fullTitle = model.isNewStore ? 'New store' : 'Edit store';
 
   return (
@@ -90,6 +93,7 @@ function StoreEditor({storeId}: {storeId?: string}): ReactElement {
         }>
         <StoreSummaryBar model={model} />
         <EditorCanvas model={model} />
+        {height >= MIN_HEIGHT_FOR_HINT && <GestureHint model={model} />}
         <EditorPanel model={model} />
       </Screen>
       <EditorSheets model={model} />

@@ -24,7 +24,7 @@ export function StoreSummaryBar({
     <View style={styles.bar}>
       <View style={styles.row}>
         <CaptionedTitle
-          title={name || 'Name and size'}
+          title={name || 'Unnamed store'}
           caption={`${formatCount(aisles.length, 'aisle')} · ${width} × ${height} squares`}
           editAction={{
             label: 'Store name and size',

@@ -15,7 +15,6 @@ import {getRectCenter} from '@/shared/lib/geometry';
 import type {StackScreenProps} from '@/shared/navigation/routes';
 import {spacing} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
-import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
 import {ButtonRow} from '@/shared/ui/ButtonRow';
 import {EmptyState} from '@/shared/ui/EmptyState';
@@ -54,7 +53,7 @@ export function StorePreviewScreen({
   const isToday = store.id === actions.todayStoreId;
   const captionParts = selectedAisle
     ? [selectedAisle.name, formatAisleCategories(selectedAisle)]
-    : [isToday && "Today's store", formatStoreSubtitle(store)];
+    : [isBuiltin ? BUILTIN_STORE_NOTICE : formatStoreSubtitle(store)];
 
   const footer = (
     <ButtonRow>
@@ -127,12 +126,6 @@ export function StorePreviewScreen({
         <ScreenList
           data={sortedAisles}
           keyExtractor={aisle => aisle.id}
-          ListHeaderComponent={
-            isBuiltin ? (
-              <Banner tone="info" message={BUILTIN_STORE_NOTICE} />
-            ) : null
-          }
-          ListHeaderComponentStyle={styles.notice}
           renderItem={({item: aisle, index}) => (
             <ListCardSegment
               isFirst={index === 0}
@@ -153,5 +146,4 @@ export function StorePreviewScreen({
 
 const styles = StyleSheet.create({
   map: {gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.xs},
-  notice: {marginBottom: spacing.md},
 });
