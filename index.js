@@ -5,7 +5,7 @@ import {createNativeServices} from '@/native/createNativeServices';
 
 import {name as appName} from './app.json';
 
-// Babel inlines both variables at build time.
+// metro.config.js validates both variables, and Babel inlines them.
 const services = createNativeServices({
   apiBaseUrl: process.env.AISLEWAY_API_URL,
   supportEmail: process.env.AISLEWAY_SUPPORT_EMAIL,

@@ -14,8 +14,9 @@ const HERMESC_DIRECTORIES = {
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`;
 
 function findDevModules(sourceMapPath) {
-  const {sources} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  return sources
+  const {sections} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  return sections
+    .flatMap(section => section.map.sources)
     .map(source => path.relative('.', source))
     .filter(source => source.startsWith(`dev${path.sep}`));
 }
