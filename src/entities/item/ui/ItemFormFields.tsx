@@ -37,6 +37,7 @@ export function ItemFormFields({
         name="name"
         label="Name"
         multiline={isNameMultiline}
+        style={isNameMultiline && styles.multilineName}
       />
       <View style={styles.fieldRow}>
         <View style={styles.quantity}>
@@ -81,6 +82,7 @@ export function ItemFormFields({
 }
 
 const styles = StyleSheet.create({
+  multilineName: {height: 96},
   fieldRow: {flexDirection: 'row', gap: spacing.md},
   quantity: {flex: 2},
   note: {flex: 3},

@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.sm,
     paddingHorizontal: spacing.xs,
   },
-  count: {flex: 1, alignSelf: 'center'},
+  count: {flex: 1, alignSelf: 'center', paddingVertical: spacing.sm},
   toggle: {justifyContent: 'center'},
 });

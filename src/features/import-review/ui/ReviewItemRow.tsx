@@ -7,6 +7,7 @@ import {getItemNameKey} from '@/entities/item/model/getItemNameKey';
 import {getItemTextError} from '@/entities/item/model/ItemText';
 import {useCategoryResolver} from '@/entities/item/model/useCategoryResolver';
 import {ItemRow} from '@/entities/item/ui/ItemRow';
+import {QuantityBadge} from '@/entities/item/ui/QuantityBadge';
 import {getListedNameKeys} from '@/entities/list/model/listSelectors';
 import {useListStore} from '@/entities/list/model/listStore';
 import {spacing} from '@/shared/theme/tokens';
@@ -29,10 +30,10 @@ interface ReviewItemRowProps {
   onEdit: (row: ReviewRow) => void;
 }
 
-function formatPreview(name: string): string {
-  return name.length > MAX_PREVIEW_LENGTH
-    ? `${name.slice(0, MAX_PREVIEW_LENGTH)}…`
-    : name;
+function formatPreview(text: string): string {
+  return text.length > MAX_PREVIEW_LENGTH
+    ? `${text.slice(0, MAX_PREVIEW_LENGTH)}…`
+    : text;
 }
 
 export const ReviewItemRow = memo(function ReviewItemRow({
@@ -83,6 +84,7 @@ function ItemSummary({
         subtitle={formatPreview(
           [category.name, item.note].filter(Boolean).join(' · '),
         )}
+        trailing={<QuantityBadge quantity={item.quantity} />}
         onPress={() => onEdit(row)}
       />
       {(error !== undefined || isListed) && (

@@ -30,7 +30,7 @@ export function RecipeRow({recipe, onPress}: RecipeRowProps): ReactElement {
   return (
     <ListRow
       title={recipe.title}
-      subtitle={otherCount > 0 ? `${names} and ${otherCount} more` : names}
+      subtitle={otherCount > 0 ? `${names} +${otherCount}` : names}
       leading={<MealThumbnail ingredients={previewItems} />}
       trailing={<Icon icon={ChevronRight} color="secondaryText" />}
       onPress={onPress}
