@@ -27,7 +27,9 @@ def create_app(config_overrides: Mapping[str, Any] | None = None) -> Flask:
     app.config.update(config_overrides or {})
 
     proxy_count = app.config["TRUSTED_PROXY_COUNT"]
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=min(proxy_count, 1))  # type: ignore[method-assign]
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=proxy_count, x_proto=min(proxy_count, 1)
+    )
 
     db.init_app(app)
     migrate.init_app(app, db)

@@ -5,6 +5,8 @@ from collections.abc import Mapping
 from datetime import timedelta
 from typing import Any
 
+import jwt
+
 # Failure detection must fit well inside the app's 10 s request timeout.
 DATABASE_TIMEOUT_SECONDS = 2
 REDIS_TIMEOUTS = {"socket_connect_timeout": 1, "socket_timeout": 1}
@@ -45,8 +47,10 @@ def load_config() -> dict[str, Any]:
 
 
 def load_auth_config() -> dict[str, Any]:
+    secret_key = get_required_variable("SECRET_KEY")
     return {
-        "SECRET_KEY": get_required_variable("SECRET_KEY"),
+        "SECRET_KEY": secret_key,
+        "JWT_SECRET_KEY": jwt.Key.load(secret_key, "HS256"),
         "HASH_KEY": get_required_variable("HASH_KEY"),
         # Bearer tokens are the only credential, so Flask-Login must read no cookie.
         "REMEMBER_COOKIE_NAME": None,
@@ -102,7 +106,7 @@ def load_redis_config() -> dict[str, Any]:
             "broker_url": redis_url,
             # A request fails at once without the broker, whereas a worker reconnects forever.
             "broker_transport_options": {**REDIS_TIMEOUTS, "max_retries": 0},
-            "task_publish_retry_policy": {"max_retries": 1},
+            "task_publish_retry_policy": {"max_retries": 1, "interval_start": 0},
             "broker_connection_max_retries": None,
             "task_ignore_result": True,
             "beat_schedule": {

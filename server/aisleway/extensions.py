@@ -37,7 +37,7 @@ mail = Mail()
 
 
 def init_celery(app: Flask) -> None:
-    class AppContextTask(Task):
+    class AppContextTask(Task[..., Any]):
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
             with app.app_context():
                 return self.run(*args, **kwargs)

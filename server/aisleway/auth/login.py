@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from flask import Request
-from flask_jwt_extended import get_jwt, verify_jwt_in_request
+from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_login import LoginManager
 from jwt import PyJWTError
@@ -12,16 +12,18 @@ from aisleway.auth.models import Account
 from aisleway.auth.service import find_account_by_token
 
 
-def get_current_token_id() -> UUID:
-    return UUID(get_jwt()["jti"])
+def decode_token_id(request: Request) -> UUID:
+    # verify_jwt_in_request() raises IndexError on a header such as ", ,".
+    encoded_token = request.headers.get("Authorization", "").removeprefix("Bearer ")
+    return UUID(decode_token(encoded_token)["jti"])
 
 
-def load_account(_request: Request) -> Account | None:
+def load_account(request: Request) -> Account | None:
     try:
-        verify_jwt_in_request()
+        token_id = decode_token_id(request)
     except (JWTExtendedException, PyJWTError):
         return None
-    return find_account_by_token(get_current_token_id())
+    return find_account_by_token(token_id)
 
 
 login_manager = LoginManager()

@@ -1,9 +1,10 @@
+from flask import request
 from flask_login import current_user
 
 from aisleway.api import Blueprint
 from aisleway.auth import service
 from aisleway.auth.codes import CODE_LIFETIME
-from aisleway.auth.login import get_current_token_id
+from aisleway.auth.login import decode_token_id
 from aisleway.auth.schemas import (
     CodeReceiptSchema,
     CodeRequestSchema,
@@ -48,7 +49,7 @@ def create_token(email: str, code: str) -> service.IssuedToken:
 @blueprint.response(204)
 def revoke_token() -> None:
     """Sign out: revoke the token of this request."""
-    service.revoke_token(get_current_token_id())
+    service.revoke_token(decode_token_id(request))
 
 
 @blueprint.delete("/account")

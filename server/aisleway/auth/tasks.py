@@ -29,7 +29,7 @@ def purge_expired_credentials() -> None:
 def enqueue_sign_in_code(email: str) -> None:
     code_id = reserve_code(hash_email(email))
     try:
-        send_sign_in_code.apply_async((code_id, email), argsrepr=f"({code_id}, <email>)")
+        send_sign_in_code.delay(code_id, email)
     except BrokerError:
         # A request that sent nothing must not count toward the hourly limit.
         delete_code(code_id)

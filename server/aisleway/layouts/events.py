@@ -6,7 +6,9 @@ from typing import Any
 from flask import Flask, current_app
 from flask_socketio import SocketIO, join_room, leave_room, rooms
 from marshmallow import ValidationError
+from socketio import RedisManager
 
+from aisleway.config import REDIS_TIMEOUTS
 from aisleway.layouts.bounds import Bounds
 from aisleway.layouts.models import CommunityLayout
 from aisleway.layouts.rooms import get_area_rooms, get_position_rooms
@@ -16,10 +18,11 @@ MAX_CLIENT_MESSAGE_BYTES = 4096
 
 
 def init_socketio(app: Flask) -> None:
+    queue_url = app.config["SOCKETIO_MESSAGE_QUEUE"]
     socketio = SocketIO(
         app,
         async_mode=app.config["SOCKETIO_ASYNC_MODE"],
-        message_queue=app.config["SOCKETIO_MESSAGE_QUEUE"],
+        client_manager=RedisManager(queue_url, redis_options=REDIS_TIMEOUTS) if queue_url else None,
         # Long polling would need sticky sessions, which gunicorn's workers do not have.
         transports=["websocket"],
         # Events are public and sockets carry no credentials. React Native derives its Origin
@@ -48,7 +51,10 @@ def watch_area(payload: Any = None, *_extra_arguments: Any) -> bool:
 def broadcast_event(
     event_type: EventType, layout: CommunityLayout, previous_rooms: Set[str] = frozenset()
 ) -> None:
-    """Notify the maps that show `layout`, and those in `previous_rooms`. Call after the commit."""
+    """Notify the maps that show `layout`, and those in `previous_rooms`. Call after the commit.
+
+    RedisManager logs a Redis failure instead of raising it, so the committed write still succeeds.
+    """
     current_app.extensions["socketio"].emit(
         "layoutEvent",
         LayoutEventSchema().dump({"type": event_type, "pin": layout}),

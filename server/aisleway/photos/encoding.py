@@ -25,11 +25,12 @@ def decode_image(content: bytes) -> Image.Image:
     try:
         with Image.open(BytesIO(content), formats=UPLOAD_FORMATS) as image:
             if image.width * image.height > MAX_UPLOAD_PIXELS:
-                raise size_error
+                raise Image.DecompressionBombError
             return ImageOps.exif_transpose(image).convert("RGBA")
     except Image.DecompressionBombError:
         raise size_error from None
-    except (OSError, SyntaxError, ValueError):
+    except Exception:
+        # A corrupt file makes Pillow raise OSError, SyntaxError, IndexError and other types.
         raise ValidationError("Not a readable JPEG, PNG or WebP image.", "photo") from None
 
 
