@@ -54,6 +54,15 @@ describe('the free limit', () => {
     expect(getHeading('Aisleway Pro')).toBeVisible();
   });
 
+  it('continues into the editor after subscribing', async () => {
+    await renderApp(STORES);
+    await pressButton('New custom store');
+
+    await pressButton('Subscribe');
+
+    expect(getHeading('New store')).toBeVisible();
+  });
+
   it('does not count imported stores', async () => {
     await renderApp({...STORES, stores: [{...CORNER_FRESH, kind: 'imported'}]});
 
