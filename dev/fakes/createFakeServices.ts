@@ -79,6 +79,6 @@ export function createFakeServices(
     appIconSwitcher: {async setIcon() {}},
     BlurView: () => null,
     ...createFakeImportServices(),
-    ...createFakeExportServices(),
+    ...createFakeExportServices(clock),
   };
 }

@@ -21,7 +21,7 @@ export function createBrowserServices(scenario?: Scenario): Services {
   return {
     ...fakeServices,
     ...createBrowserImportServices(),
-    ...createBrowserExportServices(),
+    ...createBrowserExportServices(fakeServices),
     ...(!scenario && createBrowserCommunityServices(apiBaseUrl)),
     config: {...fakeServices.config, apiBaseUrl},
     BlurView: BrowserBlurView,

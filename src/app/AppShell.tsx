@@ -4,6 +4,7 @@ import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 
 import {useEffectiveSettings} from '@/entities/entitlement/model/usePlan';
+import {ReminderSync} from '@/features/share/ui/ReminderSync';
 import {ThemeProvider} from '@/shared/theme/ThemeProvider';
 import {ToastProvider} from '@/shared/ui/Toast';
 
@@ -40,6 +41,7 @@ export function AppShell({
           </ToastProvider>
         </AppNavigationContainer>
       </ThemeProvider>
+      <ReminderSync />
     </QueryClientProvider>
   );
 }

@@ -1,1 +1,9 @@
-export const shareScreens = <></>;
+import {ShareScreen} from '@/features/share/ui/ShareScreen';
+
+import {Stack} from './Stack';
+
+export const shareScreens = (
+  <>
+    <Stack.Screen name="Share" component={ShareScreen} />
+  </>
+);

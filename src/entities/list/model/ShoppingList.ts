@@ -18,6 +18,8 @@ const shoppingListSchema = object({
     .required(),
   startedAt: timestampSchema,
   lastCheckedAt: timestampSchema,
+  /** Set until the reminder's notification is cancelled or dismissed. */
+  reminderAt: timestampSchema,
   /** Set while active, so that a lapse of Pro does not reorder the trip. */
   routeStrategy: string().oneOf(ROUTE_STRATEGIES),
 });

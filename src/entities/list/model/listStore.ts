@@ -20,10 +20,11 @@ interface ListActions {
   undoChange(change: ItemsChange): void;
   setItemsChecked(itemIds: string[], checked: boolean): void;
   setStoreId(storeId: string | undefined): void;
+  setReminderTime(time: Date | undefined): void;
   /** Makes the list active. An active list keeps its start time. */
   startTrip(routeStrategy: RouteStrategy): void;
   cancelTrip(): void;
-  /** Replaces the list with a draft for the same store. */
+  /** Replaces the list with a draft for the same store, with no reminder. */
   startNextDraft(carriedItems: Item[]): void;
 }
 
@@ -89,6 +90,9 @@ export function createListStore(
         setStoreId(storeId) {
           set({list: {...get().list, storeId}});
         },
+        setReminderTime(time) {
+          set({list: {...get().list, reminderAt: time?.toISOString()}});
+        },
         startTrip(routeStrategy) {
           const {list} = get();
           const startedAt = list.startedAt ?? clock.now().toISOString();
@@ -96,8 +100,9 @@ export function createListStore(
         },
         cancelTrip() {
           const {list, items} = get();
+          const {id, storeId, reminderAt} = list;
           set({
-            list: {id: list.id, storeId: list.storeId, state: 'draft'},
+            list: {id, storeId, reminderAt, state: 'draft'},
             items: items.map(item => ({...item, checked: false})),
           });
         },

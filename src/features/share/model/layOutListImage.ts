@@ -1,0 +1,94 @@
+import {
+  formatItemLabel,
+  formatItemSubtitle,
+} from '@/entities/item/model/describeItem';
+import type {Item} from '@/entities/item/model/Item';
+import {chunkArray} from '@/shared/lib/chunkArray';
+import type {Size} from '@/shared/lib/geometry';
+import {estimateTextWidth} from '@/shared/lib/textMetrics';
+import {spacing, typography} from '@/shared/theme/tokens';
+
+import type {SharedGroup, SharedList} from './SharedList';
+
+// All lengths are in dp.
+const NARROW_FORMAT = {width: 480, columnCount: 2};
+const WIDE_FORMAT = {width: 720, columnCount: 3};
+const MAX_NARROW_ITEM_COUNT = 40;
+const MAX_NARROW_STORE_SIDE = 56;
+const ITEM_TEXT_WIDTH = 176;
+const HEADING_HEIGHT = 40;
+
+/** A group moves to the next column only after a multiple of this many items. */
+const BLOCK_ITEM_COUNT = 5;
+
+/** With the map, the image stays within a texture of 8,192 pixels at 3× density. */
+const MAX_LEGEND_HEIGHT = 1700;
+
+export interface ListImageLayout {
+  width: number;
+  /** The legend, or `undefined` when it is too tall for one image. */
+  columns?: SharedGroup[][];
+}
+
+function estimateTextHeight(
+  text: string,
+  {fontSize, lineHeight}: {fontSize: number; lineHeight: number},
+): number {
+  const textWidth = estimateTextWidth(text, fontSize);
+  return Math.ceil(textWidth / ITEM_TEXT_WIDTH) * lineHeight;
+}
+
+function estimateItemsHeight(items: Item[]): number {
+  return items.reduce(
+    (height, item) =>
+      height +
+      spacing.xs +
+      estimateTextHeight(formatItemLabel(item), typography.label) +
+      estimateTextHeight(formatItemSubtitle(item), typography.caption),
+    0,
+  );
+}
+
+/** Fills `columnCount` columns of about `columnHeight`, splitting long groups. */
+function fillColumns(
+  groups: SharedGroup[],
+  columnCount: number,
+  columnHeight: number,
+): SharedGroup[][] {
+  const columns = Array.from({length: columnCount}, (): SharedGroup[] => []);
+  let offset = 0;
+
+  for (const group of groups) {
+    const itemsByColumn = columns.map((): Item[] => []);
+    offset += HEADING_HEIGHT;
+    for (const block of chunkArray(group.items, BLOCK_ITEM_COUNT)) {
+      const blockHeight = estimateItemsHeight(block);
+      const columnIndex = Math.floor((offset + blockHeight / 2) / columnHeight);
+      itemsByColumn[columnIndex].push(...block);
+      offset += blockHeight;
+    }
+    itemsByColumn.forEach((items, columnIndex) => {
+      if (items.length > 0) {
+        columns[columnIndex].push({...group, items});
+      }
+    });
+  }
+  return columns;
+}
+
+export function layOutListImage(
+  {groups}: SharedList,
+  store: Size = {width: 0, height: 0},
+): ListImageLayout {
+  const items = groups.flatMap(group => group.items);
+  const isNarrow =
+    items.length <= MAX_NARROW_ITEM_COUNT &&
+    Math.max(store.width, store.height) <= MAX_NARROW_STORE_SIDE;
+  const {width, columnCount} = isNarrow ? NARROW_FORMAT : WIDE_FORMAT;
+  const columnHeight =
+    (groups.length * HEADING_HEIGHT + estimateItemsHeight(items)) / columnCount;
+
+  return columnHeight > MAX_LEGEND_HEIGHT
+    ? {width}
+    : {width, columns: fillColumns(groups, columnCount, columnHeight)};
+}
