@@ -1,6 +1,7 @@
 import {CORNER_FRESH} from './sampleStores';
 import {createSampleTrips, createTrip} from './sampleTrips';
-import type {Scenario} from './Scenario';
+import type {Scenario, ScenarioStep} from './Scenario';
+import {WEEKLY_LIST} from './tripScenarios';
 
 const LONG_NAMES_TRIP = createTrip(
   1,
@@ -29,6 +30,23 @@ function createTripDetail(trip = createSampleTrips(1)[0]): Scenario {
   };
 }
 
+/** Four months of trips, with a holiday that ends an earlier streak. */
+function createAnalytics(...steps: ScenarioStep[]): Scenario {
+  const trips = createSampleTrips(40);
+  trips.splice(14, 4);
+  return {...createHistory(0), drawerScreen: 'Analytics', trips, steps};
+}
+
+function createBackup(...pressedLabels: string[]): Scenario {
+  return {
+    ...WEEKLY_LIST,
+    trips: createSampleTrips(40),
+    modes: {documentPicker: 'inMemory'},
+    stack: [{name: 'Backup'}],
+    steps: pressedLabels.map(label => ({press: label})),
+  };
+}
+
 export const HISTORY_SCENARIOS: Record<string, () => Scenario> = {
   history: () => createHistory(40),
   'history-empty': () => createHistory(0),
@@ -49,4 +67,27 @@ export const HISTORY_SCENARIOS: Record<string, () => Scenario> = {
     trips: createSampleTrips(5),
     steps: [{press: 'Delete trip'}],
   }),
+  analytics: () => createAnalytics(),
+  'analytics-stores-and-spend': () =>
+    createAnalytics({waitForText: 'Spend frequency'}),
+  'analytics-mix-and-duration': () =>
+    createAnalytics({waitForText: 'Quickest'}),
+  'analytics-free': () => ({...createAnalytics(), isPro: false}),
+  'analytics-empty': () => ({drawerScreen: 'Analytics'}),
+  'analytics-one-trip': () => ({
+    ...createAnalytics(),
+    trips: [LONG_NAMES_TRIP],
+  }),
+  'analytics-1000-trips': () => ({
+    ...createAnalytics({press: 'All time'}),
+    trips: createSampleTrips(1000, 60),
+  }),
+  'analytics-empty-period': () => ({
+    ...createAnalytics({press: '30 days'}),
+    trips: [createTrip(45, ['Milk'])],
+  }),
+  backup: () => createBackup(),
+  'backup-saved': () => createBackup('Save backup'),
+  'backup-confirm-restore': () => createBackup('Save backup', 'Restore'),
+  'backup-foreign-file': () => createBackup('Restore'),
 };

@@ -1,3 +1,4 @@
+import {BackupScreen} from '@/features/backup/ui/BackupScreen';
 import {TripDetailScreen} from '@/features/history/ui/TripDetailScreen';
 
 import {Stack} from './Stack';
@@ -5,5 +6,6 @@ import {Stack} from './Stack';
 export const historyScreens = (
   <>
     <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+    <Stack.Screen name="Backup" component={BackupScreen} />
   </>
 );
