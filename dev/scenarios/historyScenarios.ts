@@ -87,6 +87,7 @@ export const HISTORY_SCENARIOS: Record<string, () => Scenario> = {
     trips: [createTrip(45, ['Milk'])],
   }),
   backup: () => createBackup(),
+  'backup-fresh-install': () => ({stack: [{name: 'Backup'}]}),
   'backup-saved': () => createBackup('Save backup'),
   'backup-confirm-restore': () => createBackup('Save backup', 'Restore'),
   'backup-foreign-file': () => createBackup('Restore'),
