@@ -32,7 +32,7 @@ function createTripDetail(trip = createSampleTrips(1)[0]): Scenario {
 
 /** Four months of trips, with a holiday that ends an earlier streak. */
 function createAnalytics(...steps: ScenarioStep[]): Scenario {
-  const trips = createSampleTrips(40);
+  const trips = createSampleTrips(40, 13);
   trips.splice(14, 4);
   return {...createHistory(0), drawerScreen: 'Analytics', trips, steps};
 }
@@ -86,7 +86,7 @@ export const HISTORY_SCENARIOS: Record<string, () => Scenario> = {
     ...createAnalytics({press: '30 days'}),
     trips: [createTrip(45, ['Milk'])],
   }),
-  backup: () => createBackup(),
+  backup: () => ({...createBackup(), modes: {documentPicker: 'working'}}),
   'backup-fresh-install': () => ({stack: [{name: 'Backup'}]}),
   'backup-saved': () => createBackup('Save backup'),
   'backup-confirm-restore': () => createBackup('Save backup', 'Restore'),

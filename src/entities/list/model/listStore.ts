@@ -17,6 +17,7 @@ interface ListActions {
   addItems(newItems: NewItem[]): ItemsChange | undefined;
   updateItem(itemId: string, edits: ItemEdits): void;
   deleteItem(itemId: string): ItemsChange;
+  /** Changes nothing past `MAX_LIST_ITEMS`. */
   undoChange(change: ItemsChange): void;
   setItemsChecked(itemIds: string[], checked: boolean): void;
   setStoreId(storeId: string | undefined): void;
@@ -76,7 +77,10 @@ export function createListStore(
           return replaceItems(get().items.filter(item => item.id !== itemId));
         },
         undoChange(change) {
-          set({items: revertItemsChange(get().items, change)});
+          const items = revertItemsChange(get().items, change);
+          if (items.length <= MAX_LIST_ITEMS) {
+            set({items});
+          }
         },
         setItemsChecked(itemIds, checked) {
           const changedIds = new Set(itemIds);

@@ -20,9 +20,7 @@ import {
 
 const MINUTE_MS = 60_000;
 
-export const PERIODS = ['thirtyDays', 'year', 'allTime'] as const;
-
-export type Period = (typeof PERIODS)[number];
+export type Period = 'thirtyDays' | 'year' | 'allTime';
 
 export interface Spend {
   total: number;

@@ -1,16 +1,15 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type {ReactElement} from 'react';
 
 import {getCategory} from '@/entities/category/model/Category';
 import {CategoryTile} from '@/entities/category/ui/CategoryTile';
 import {formatCount} from '@/shared/lib/text';
-import {IconTile} from '@/shared/ui/IconTile';
+import {AppText} from '@/shared/ui/AppText';
 
 import type {RankedCategory} from '../model/rankings';
 import {ChartCard} from './ChartCard';
 import {RankedBars} from './RankedBars';
 
-const MAX_NAMED_CATEGORY_COUNT = 6;
+const MAX_BAR_COUNT = 7;
 
 function sumCounts(categories: RankedCategory[]): number {
   return categories.reduce((sum, {count}) => sum + count, 0);
@@ -26,32 +25,27 @@ export function CategoryMixCard({
   categories: RankedCategory[];
 }): ReactElement {
   const itemCount = sumCounts(categories);
-  const shares = categories
-    .slice(0, MAX_NAMED_CATEGORY_COUNT)
-    .map(({categoryId, count}) => ({
-      name: getCategory(categoryId).name,
-      leading: <CategoryTile categoryId={categoryId} />,
-      value: count,
-    }));
-  const remainder = categories.slice(MAX_NAMED_CATEGORY_COUNT);
-  if (remainder.length > 0) {
-    shares.push({
-      name: 'Everything else',
-      leading: <IconTile icon={Ellipsis} />,
-      value: sumCounts(remainder),
-    });
-  }
+  const remainingCount = sumCounts(categories.slice(MAX_BAR_COUNT));
 
   return (
     <ChartCard
       title="Category mix"
       caption={`Share of ${formatCount(itemCount, 'item')} bought`}>
       <RankedBars
-        bars={shares.map(share => {
-          const valueText = formatPercentage(share.value / itemCount);
-          return {...share, valueText, valueDescription: valueText};
-        })}
+        bars={categories.slice(0, MAX_BAR_COUNT).map(({categoryId, count}) => ({
+          name: getCategory(categoryId).name,
+          leading: <CategoryTile categoryId={categoryId} />,
+          value: count,
+          valueText: formatPercentage(count / itemCount),
+          valueDescription: formatPercentage(count / itemCount),
+        }))}
       />
+      {remainingCount > 0 && (
+        <AppText variant="caption" color="secondaryText">
+          Everything else makes up{' '}
+          {formatPercentage(remainingCount / itemCount)}.
+        </AppText>
+      )}
     </ChartCard>
   );
 }

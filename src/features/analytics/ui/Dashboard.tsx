@@ -4,12 +4,11 @@ import type {ReactElement} from 'react';
 import {formatMinutes} from '@/shared/lib/dates';
 import {formatCount} from '@/shared/lib/text';
 import {Button} from '@/shared/ui/Button';
-import {Chip} from '@/shared/ui/Chip';
-import {ChipGroup} from '@/shared/ui/ChipGroup';
 import {EmptyState} from '@/shared/ui/EmptyState';
+import {SegmentedControl} from '@/shared/ui/SegmentedControl';
 import {StatCard, StatGrid} from '@/shared/ui/StatCard';
 
-import {PERIODS, type Analytics, type Period} from '../model/computeAnalytics';
+import type {Analytics, Period} from '../model/computeAnalytics';
 import {CategoryMixCard} from './CategoryMixCard';
 import {FavoriteStoresCard} from './FavoriteStoresCard';
 import {SpendFrequencyCard} from './SpendFrequencyCard';
@@ -19,11 +18,11 @@ import {TripDurationCard} from './TripDurationCard';
 
 const TOP_ITEM_COUNT = 10;
 
-const PERIOD_LABELS: Record<Period, string> = {
-  thirtyDays: '30 days',
-  year: '12 months',
-  allTime: 'All time',
-};
+const PERIOD_OPTIONS: {value: Period; label: string}[] = [
+  {value: 'thirtyDays', label: '30 days'},
+  {value: 'year', label: '12 months'},
+  {value: 'allTime', label: 'All time'},
+];
 
 interface DashboardProps {
   analytics: Analytics;
@@ -38,18 +37,13 @@ export function Dashboard({
 }: DashboardProps): ReactElement {
   return (
     <>
-      <ChipGroup role="radiogroup" aria-label="Period">
-        {PERIODS.map(option => (
-          <Chip
-            key={option}
-            role="radio"
-            label={PERIOD_LABELS[option]}
-            isSelected={option === period}
-            onPress={() => onSelectPeriod(option)}
-          />
-        ))}
-      </ChipGroup>
       <StreakCard streak={analytics.streak} />
+      <SegmentedControl
+        label="Period"
+        options={PERIOD_OPTIONS}
+        value={period}
+        onChange={onSelectPeriod}
+      />
       {analytics.tripCount > 0 ? (
         <PeriodCards analytics={analytics} />
       ) : (

@@ -31,6 +31,11 @@ export function StreakCard({streak}: {streak: Streak}): ReactElement {
             Longest: {formatCount(longestWeekCount, 'week')}
           </AppText>
         </View>
+        {currentWeekCount <= 1 && (
+          <AppText variant="caption" color="secondaryText">
+            One trip a week, Monday to Sunday, builds a streak.
+          </AppText>
+        )}
       </View>
       <TripCountChart
         label="Trips by week"

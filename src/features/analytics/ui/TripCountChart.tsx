@@ -8,6 +8,9 @@ import {AppText} from '@/shared/ui/AppText';
 
 const MAX_BAR_HEIGHT = 80;
 
+/** The smallest count that fills the chart, so that a single trip does not. */
+const MIN_SCALE_COUNT = 3;
+
 export interface ChartColumn {
   /** Names the column in the chart's text alternative. */
   name: string;
@@ -28,7 +31,10 @@ export function TripCountChart({
   columns,
 }: TripCountChartProps): ReactElement {
   const styles = useStyles();
-  const maxCount = Math.max(1, ...columns.map(column => column.tripCount));
+  const maxCount = Math.max(
+    MIN_SCALE_COUNT,
+    ...columns.map(column => column.tripCount),
+  );
   const description = columns
     .map(({name, tripCount}) => `${name}: ${formatCount(tripCount, 'trip')}`)
     .join(', ');

@@ -75,12 +75,12 @@ describe('a round trip', () => {
 });
 
 describe('a backup', () => {
-  it('has a section for every store but the entitlement', async () => {
+  it('has a section for every store but the entitlement and the session', async () => {
     const {stores} = await launchApp();
 
     expect(
       Object.keys(stores).filter(name => !SECTION_NAMES.includes(name)),
-    ).toEqual(['persistence', 'entitlement']);
+    ).toEqual(['persistence', 'entitlement', 'session']);
   });
 
   it('is refused while a month of trips cannot be read', async () => {

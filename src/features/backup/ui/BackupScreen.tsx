@@ -80,7 +80,7 @@ export function BackupScreen(): ReactElement {
           </Section>
           <Banner
             tone="info"
-            message="Your settings are saved too, but not your sign-in or subscription. Anyone with the file can read it."
+            message="Settings are included; your account and subscription are not. Anyone who has the file can read it."
           />
         </ScreenScrollView>
       </Screen>

@@ -25,7 +25,7 @@ body { margin: 0; color: ${colors.text}; font: 11pt/15pt Roboto, system-ui, sans
 h1 { margin: 0; font-size: 20pt; line-height: 26pt; }
 p { margin: 0; color: ${colors.secondaryText}; }
 figure { margin: 12pt 0 0; padding: 6pt; border: 1px solid ${colors.border}; border-radius: 12pt; background: ${colors.mapFloor}; }
-img { display: block; max-width: 100%; max-height: 330pt; margin: auto; }
+img { display: block; max-width: 100%; max-height: 400pt; margin: auto; }
 table { width: 100%; margin-top: 12pt; border-spacing: 0; table-layout: fixed; }
 tr, .unbroken { page-break-inside: avoid; }
 thead { page-break-inside: avoid; page-break-after: avoid; }

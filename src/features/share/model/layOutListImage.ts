@@ -19,7 +19,7 @@ const ITEM_TEXT_WIDTH = 176;
 const HEADING_HEIGHT = 40;
 
 /** A group moves to the next column only after a multiple of this many items. */
-const BLOCK_ITEM_COUNT = 5;
+const BLOCK_ITEM_COUNT = 4;
 
 /** With the map, the image stays within a texture of 8,192 pixels at 3× density. */
 const MAX_LEGEND_HEIGHT = 1700;

@@ -5,7 +5,7 @@ const EVENING = new Date('2026-12-31T19:20:30');
 it('suggests only times that are ahead', () => {
   expect(getReminderPresets(EVENING)).toEqual([
     {label: 'In 1 hour', time: new Date('2026-12-31T20:20')},
-    {label: 'Tomorrow morning', time: new Date('2027-01-01T09:00')},
+    {label: 'Tomorrow', time: new Date('2027-01-01T09:00')},
   ]);
 });
 

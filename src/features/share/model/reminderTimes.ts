@@ -15,7 +15,7 @@ export function getReminderPresets(now: Date): ReminderPreset[] {
     {label: 'In 1 hour', time: start.add(1, 'hour')},
     {label: 'This evening', time: start.hour(EVENING_HOUR).minute(0)},
     {
-      label: 'Tomorrow morning',
+      label: 'Tomorrow',
       time: start.add(1, 'day').hour(MORNING_HOUR).minute(0),
     },
   ]

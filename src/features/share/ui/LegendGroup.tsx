@@ -13,20 +13,30 @@ import {Icon} from '@/shared/ui/Icon';
 import type {SharedGroup} from '../model/SharedList';
 import {ImageText} from './ImageText';
 
-export function LegendGroup({name, stop, items}: SharedGroup): ReactElement {
+interface LegendGroupProps {
+  group: SharedGroup;
+  hasHeading: boolean;
+}
+
+export function LegendGroup({
+  group: {name, stop, items},
+  hasHeading,
+}: LegendGroupProps): ReactElement {
   const {colors} = useTheme();
 
   return (
     <View style={styles.group}>
-      <View style={styles.row}>
-        <AisleBadge
-          color={stop?.color ?? colors.border}
-          label={String(stop?.number ?? '?')}
-        />
-        <ImageText variant="strong" style={styles.text}>
-          {name}
-        </ImageText>
-      </View>
+      {hasHeading && (
+        <View style={styles.row}>
+          <AisleBadge
+            color={stop?.color ?? colors.border}
+            label={String(stop?.number ?? '?')}
+          />
+          <ImageText variant="strong" style={styles.text}>
+            {name}
+          </ImageText>
+        </View>
+      )}
       {items.map(item => (
         <LegendItem key={item.id} item={item} />
       ))}
@@ -78,7 +88,7 @@ const styles = StyleSheet.create({
   checkbox: {width: 24, alignItems: 'center', paddingTop: 2},
   text: {flex: 1},
   nameLine: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
-  name: {fontFamily: fonts.regular},
-  quantity: {fontFamily: fonts.bold},
+  name: {flexShrink: 1, fontFamily: fonts.regular},
+  quantity: {flexShrink: 1, fontFamily: fonts.bold},
   struckThrough: {textDecorationLine: 'line-through'},
 });

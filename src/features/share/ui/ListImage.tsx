@@ -53,7 +53,11 @@ export const ListImage = memo(function ListImage({
           {columns.map((groups, columnIndex) => (
             <View key={columnIndex} style={styles.column}>
               {groups.map(group => (
-                <LegendGroup key={group.items[0].id} {...group} />
+                <LegendGroup
+                  key={group.items[0].id}
+                  group={group}
+                  hasHeading={route.stops.length > 0}
+                />
               ))}
             </View>
           ))}

@@ -86,7 +86,7 @@ describe('setting a reminder', () => {
     expect(openSystemSettings).toHaveBeenCalled();
   });
 
-  it('reports a failure and claims no reminder', async () => {
+  it('reports a failure', async () => {
     await openReminderSheet({modes: {reminders: 'failing'}});
 
     await setReminder();
