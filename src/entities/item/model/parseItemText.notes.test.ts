@@ -38,6 +38,11 @@ describe('parseItemText notes', () => {
     ['bread, whole wheat', 'Bread', 'whole wheat'],
     ['fish, cod or haddock', 'Fish', 'cod or haddock'],
     ['prunes, steeped in tea', 'Prunes', 'steeped in tea'],
+    [
+      'kale, ribs discarded and greens washed well',
+      'Kale',
+      'ribs discarded and greens washed well',
+    ],
     ['pick up milk', 'Milk', 'pick up'],
     ['tea https://example.com/tea', 'Tea', 'https://example.com/tea'],
   ])('moves the remark in %j', (text, name, note) => {

@@ -11,7 +11,7 @@ export interface ExtractedRecipe {
 
 type JsonObject = Record<string, unknown>;
 
-/** Bounds recursion; published documents nest fewer than 10 levels. */
+/** Keeps deeply nested JSON from overflowing the call stack. */
 const MAX_JSON_DEPTH = 30;
 // Comments match too, so that a commented-out script is skipped.
 const SCRIPT_OR_COMMENT =

@@ -29,6 +29,9 @@ export const MEASURE = `${AMOUNT}-? ?${MEASURE_UNIT}`;
 /** A length or an area: "9-inch", "20 x 30cm". */
 export const DIMENSION = String.raw`${AMOUNT}(?:[ -]?(?:x|×|by)[ -]?${AMOUNT})?[ -]?(?:inch(?:es)?|in\.?|cm|mm|["”″])(?:[ -](?:thick|long|wide))?`;
 
+export const SIZE = `(?:${MEASURE}|${DIMENSION})`;
+
+/** "2", "2 x 400g tins", "2 (14 oz) cans", "1 lb 4 oz", "1 large bag" */
 const QUANTITY_TERM = String.raw`${AMOUNT}(?: ?[x×] ?${MEASURE}| \(${MEASURE}\)|[ -]?${MEASURE_UNIT}(?: ${MEASURE})?)?(?:(?: ${SIZE_WORD})?[ -]?${COUNT_UNIT})?`;
 
 /** A whole quantity that starts with a number: "2", "500 g + 1 cup". */

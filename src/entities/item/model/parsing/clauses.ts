@@ -24,13 +24,13 @@ export const COMMA = /(?<!\d),|,(?!\d)/g;
 
 const ADJECTIVE = `(?:${ATTRIBUTE_WORD}|${PREPARATION_WORD}|${SIZE_WORD}|${ADVERB}|very|and|or|but)`;
 const ADJECTIVES_ONLY = compilePattern`^${ADJECTIVE}(?: ${ADJECTIVE}){0,4}$`;
-const PARTICIPLE = `(?:${PREPARATION_WORD}|[a-z]{2,12}[^e ]ed)`;
+const PARTICIPLE = `(?:${PREPARATION_WORD}|made|kept|[a-z]{2,12}[^e ]ed)`;
 const REMARK_PATTERNS = [
   ADJECTIVES_ONLY,
   /^\(| or /i,
   compilePattern`^(?:${ADVERB}|${REMARK_OPENER}|${CLAUSE_OPENER})${WORD_END}`,
   compilePattern`^${PARTICIPLE}(?:$| [\d(]| (?:and|then|${REMARK_OPENER}|${CLAUSE_OPENER}|[a-z]{2,12}(?:ly|wise))${WORD_END})`,
-  compilePattern` (?:${PREPARATION_WORD}|${CLAUSE_CLOSER})$`,
+  compilePattern` (?:${PREPARATION_WORD}|${CLAUSE_CLOSER})(?:$| (?:and|into|from) )`,
 ];
 
 /** Splits `text` at each match of the global `separator` outside brackets. */

@@ -5,6 +5,7 @@ import {
   DIMENSION,
   MEASURE,
   normalizeRange,
+  SIZE,
   VAGUE_AMOUNT,
 } from './amounts';
 import type {ItemDraft} from './ItemDraft';
@@ -20,18 +21,24 @@ import {
 } from './units';
 import {ADVERB, SIZE_WORD} from './vocabulary';
 
-const SIZE = `(?:${MEASURE}|${DIMENSION})`;
 const PARENTHESIS = String.raw`\([^()]{1,60}\)`;
 const UNIT_ADJECTIVES = `(?: ?(?:very |${ADVERB} )?(?:${SIZE_WORD}|${DIMENSION}(?:/${DIMENSION})?|good|packed|whole(?= cloves? garlic| heads?)),?(?= )){1,2}`;
+const APPROXIMATION = String.raw`about|approx(?:imately|\.)?|around|roughly|at least|up to|~`;
+const AMOUNT_ADJECTIVE = String.raw`(?:an? )?(?:scant|generous|heaping|heaped|good)(?= \d)`;
+const INGREDIENT_PART =
+  '(?:[a-z]{1,12} ){0,4}(?:juice|zest|rind|peel|seeds|leaves|kernels|pulp|yolks?|whites?) (?:of|from)';
+const AMOUNT_END = String.raw`(?=[ (×*]|[,;:](?!\d)|x[ \d]|[a-z]{4}|-?${UNIT}${WORD_END})`;
+const UNIT_LOOKAHEAD = `(?=(?:/${MEASURE}| ${PARENTHESIS})?(?:${UNIT_ADJECTIVES})? ${UNIT} )`;
+const ALTERNATIVE_SIZE = `(?: ?/ ?| or )${SIZE}(?:(?: and |[ -])${MEASURE})?${WORD_END}`;
 
 /** "about 2", "juice of 1" */
-const QUALIFIER = compilePattern`^(?:about|approx(?:imately|\.)?|around|roughly|at least|up to|~|(?:an? )?(?:scant|generous|heaping|heaped|good)(?= \d)|(?:[a-z]{1,12} ){0,4}(?:juice|zest|rind|peel|seeds|leaves|kernels|pulp|yolks?|whites?) (?:of|from)) ?(?=\d|(?:an?|half|one|two|three|four) )`;
+const QUALIFIER = compilePattern`^(?:${APPROXIMATION}|${AMOUNT_ADJECTIVE}|${INGREDIENT_PART}) ?(?=\d|(?:an?|half|one|two|three|four) )`;
 /** A length that says how much to buy: "5cm piece", "1 inch ginger" */
 const LENGTH_AMOUNT = compilePattern`^${AMOUNT} ?(?:cm|inch(?:es)?|in)(?=(?:/${DIMENSION})? (?:piece|knob|chunk|length|stick|of|(?:fresh )?(?:root )?ginger)\b)`;
 /** "2", "x2", "a few"; not "2%", "9-inch" or "3M" */
-const LEADING_AMOUNT = compilePattern`^(?!${DIMENSION}${WORD_END})(?:(?:[x×] ?)?${AMOUNT}(?=[ (×*]|[,;:](?!\d)|x[ \d]|[a-z]{4}|-?${UNIT}${WORD_END})|${VAGUE_AMOUNT}(?: of(?= ${UNIT} ))?(?= )|an?(?= ))`;
+const LEADING_AMOUNT = compilePattern`^(?!${DIMENSION}${WORD_END})(?:(?:[x×] ?)?${AMOUNT}${AMOUNT_END}|${VAGUE_AMOUNT}(?: of(?= ${UNIT} ))?(?= )|an?(?= ))`;
 /** The "x 400g" of "2 x 400g tins", the "(14 oz)" of "2 (14 oz) cans" */
-const PACKAGE_SIZE = compilePattern`^(?: ?[x×] ?${MEASURE}${WORD_END}|(?: ?\([^()]{1,20}\)| ${MEASURE})(?=(?:/${MEASURE}| ${PARENTHESIS})?(?:${UNIT_ADJECTIVES})? ${UNIT} ))`;
+const PACKAGE_SIZE = compilePattern`^(?: ?[x×] ?${MEASURE}${WORD_END}|(?: ?\([^()]{1,20}\)| ${MEASURE})${UNIT_LOOKAHEAD})`;
 const MULTIPLIER = /^ ?(?:x(?= )|[×*])/i;
 /** The "heaping" of "1 heaping cup" */
 const UNIT_ADJECTIVE = compilePattern`^${UNIT_ADJECTIVES}(?= ${UNIT} )`;
@@ -39,7 +46,7 @@ const UNIT_ADJECTIVE = compilePattern`^${UNIT_ADJECTIVES}(?= ${UNIT} )`;
 const MEASURE_WITH_ADDENDS = compilePattern`^[ -]?${MEASURE_UNIT}(?:(?:,? plus | ?[-–+] ?| and | to | minus | )${MEASURE}){0,3}${WORD_END}`;
 const ADDEND = compilePattern`^(?:,? plus | ?\+ ?)${MEASURE}${WORD_END}`;
 /** The same amount in other units: "/1lb 5oz", "(300 g)" */
-const CONVERSION = compilePattern`^(?:(?: ?/ ?| or )${SIZE}(?:(?: and |[ -])${MEASURE})?${WORD_END}| ?${PARENTHESIS}| (?:or (?:two|so|more)|each)${WORD_END}){1,3}`;
+const CONVERSION = compilePattern`^(?:${ALTERNATIVE_SIZE}| ?${PARENTHESIS}| (?:or (?:two|so|more)|each)${WORD_END}){1,3}`;
 /** A count unit needs a name after it: "4 cloves" are an item. */
 const UNIT_BEFORE_NAME = compilePattern`^[ -]?${COUNT_UNIT}(?=(?: ?${PARENTHESIS})?[:;]? (?!for |to |and |or (?!two|so))[^(])`;
 const CONTAINER_BEFORE_NAME = compilePattern`^ (?:${CONTAINER_UNIT}|piece|bunch|ball|slab|chunk)(?=(?: ?${PARENTHESIS})? [^(])`;

@@ -1,4 +1,4 @@
-import {DIMENSION, MEASURE, NUMBER_WORD} from './amounts';
+import {NUMBER_WORD, SIZE} from './amounts';
 import {
   BRACKETED_TEXT,
   COMMA,
@@ -27,11 +27,12 @@ const CLAUSE_SEPARATOR = new RegExp(
 );
 const PREFIX = compilePattern`^(?:${REQUEST_PHRASE}|\d{6,14}|(?!\d)${PRICE}) `;
 const PREPARATION = `(?:very )?(?:${ADVERB}[ -](?:[a-z]{2,12}ed|ground|made|cut|torn|beaten|shaken)|${PREPARATION_WORD})`;
-const SIZE = `(?:${DIMENSION}|${MEASURE})`;
 const DESCRIPTOR_WORDS = `(?:${PREPARATION}|(?:very )?${SIZE_WORD}|${SIZE}(?: ?/ ?${SIZE}|-diced)?|${NUMBER_WORD}-(?:pound|ounce|inch))`;
+/** "large ", "finely chopped ", "9-inch ", "peeled and " */
 const DESCRIPTOR = compilePattern`^${DESCRIPTOR_WORDS},? (?:(?:and|or|then|&) (?:\d{1,2} )?|of )?`;
 const CONDITION_BEFORE_DESCRIPTOR = compilePattern`^(?!${PREPARATION_WORD})(fresh|ripe|raw|firm|cold),? (${PREPARATION}|${SIZE_WORD}) `;
 const PACKAGED_QUANTITY = compilePattern`\b${CONTAINER_UNIT}$`;
+/** " for frying", " sliced lengthwise" */
 const TRAILING_REMARK = compilePattern` (?:${REMARK_OPENER}${WORD_END}|${PREPARATION}(?=$| (?:and|or|(?<!packed )in|into|with|to|for|according|[a-z]{2,12}(?:ly|wise))\b))`;
 
 /** Moves a leading request ("pick up"), product code or price to the notes. */
