@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 
 import {CategoryTile} from '@/entities/category/ui/CategoryTile';
-import {Badge} from '@/shared/ui/Badge';
 import {ListRow, type ListRowProps} from '@/shared/ui/ListRow';
 
 import {formatItemLabel, formatItemSubtitle} from '../model/describeItem';
 import type {NewItem} from '../model/Item';
+import {QuantityBadge} from './QuantityBadge';
 
 interface ItemRowProps extends Partial<ListRowProps> {
   item: Omit<NewItem, 'source'>;
@@ -18,7 +18,7 @@ export function ItemRow({item, ...rowProps}: ItemRowProps): ReactElement {
       title={item.name}
       subtitle={formatItemSubtitle(item)}
       leading={<CategoryTile categoryId={item.categoryId} />}
-      trailing={!!item.quantity && <Badge label={item.quantity} />}
+      trailing={<QuantityBadge quantity={item.quantity} />}
       {...rowProps}
     />
   );

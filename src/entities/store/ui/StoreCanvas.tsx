@@ -26,6 +26,8 @@ import {getMapSize} from '../model/mapLabels';
 import {useCanvasViewport, type CanvasDragHandler} from './useCanvasViewport';
 
 const MAX_CELL_SIZE = 32;
+const MIN_LEGIBLE_CELL_SIZE = 5.5;
+const COMFORTABLE_CELL_SIZE = 9;
 const ZOOM_STEP = 1.8;
 /** Android draws an SVG into one bitmap, which must fit a GPU texture. */
 const MAX_BITMAP_PIXELS = 4096;
@@ -35,6 +37,8 @@ interface StoreCanvasProps {
   gridSize: Size;
   /** A grid point that the view follows while it is zoomed in. */
   focusPoint?: Point;
+  /** Starts zoomed in on `focusPoint` if the whole store would be illegible. */
+  shouldOpenLegible?: boolean;
   dragHandler?: CanvasDragHandler;
   style?: StyleProp<ViewStyle>;
   /** Draws the content for a cell side of `cellSize` dp. */
@@ -45,6 +49,7 @@ interface StoreCanvasProps {
 export function StoreCanvas({
   gridSize,
   focusPoint,
+  shouldOpenLegible,
   dragHandler,
   style,
   children,
@@ -97,6 +102,18 @@ export function StoreCanvas({
     () => followFocus(),
     [focusPoint?.x, focusPoint?.y, fittedCellSize],
   );
+
+  const applyInitialZoom = useEffectEvent(() => {
+    if (shouldOpenLegible && fittedCellSize < MIN_LEGIBLE_CELL_SIZE) {
+      zoomToFocus(COMFORTABLE_CELL_SIZE / fittedCellSize);
+    }
+  });
+  const isMeasured = measuredSize !== undefined;
+  useEffect(() => {
+    if (isMeasured) {
+      applyInitialZoom();
+    }
+  }, [isMeasured]);
 
   return (
     <View style={[styles.frame, style]}>

@@ -7,7 +7,6 @@ import {getItemNameKey} from '@/entities/item/model/getItemNameKey';
 import {getItemTextError} from '@/entities/item/model/ItemText';
 import {useCategoryResolver} from '@/entities/item/model/useCategoryResolver';
 import {ItemRow} from '@/entities/item/ui/ItemRow';
-import {QuantityBadge} from '@/entities/item/ui/QuantityBadge';
 import {getListedNameKeys} from '@/entities/list/model/listSelectors';
 import {useListStore} from '@/entities/list/model/listStore';
 import {spacing} from '@/shared/theme/tokens';
@@ -84,7 +83,7 @@ function ItemSummary({
         subtitle={formatPreview(
           [category.name, item.note].filter(Boolean).join(' · '),
         )}
-        trailing={<QuantityBadge quantity={item.quantity} />}
+
         onPress={() => onEdit(row)}
       />
       {(error !== undefined || isListed) && (

@@ -9,7 +9,7 @@ import {
   type ItemFormValues,
 } from '@/entities/item/model/itemFormSchema';
 import {useListStoreApi} from '@/entities/list/model/listStore';
-import {useShowToast} from '@/shared/ui/Toast';
+import {useUndoToast} from '@/entities/list/model/useUndoToast';
 
 export interface EditItemSheetProps {
   item: ItemDetails;
@@ -35,7 +35,7 @@ export function useEditItemSheet({
   const rememberCategory = useCategoryChoiceStore(
     state => state.rememberCategory,
   );
-  const showToast = useShowToast();
+  const showUndoToast = useUndoToast();
   const {control, handleSubmit, setValue} = useForm<ItemFormValues>({
     mode: 'onChange',
     resolver: yupResolver(itemFormSchema),
@@ -66,13 +66,7 @@ export function useEditItemSheet({
     saveAndAssignAisle: createSaveHandler(onAssignAisle),
     deleteItem() {
       const change = listStore.getState().deleteItem(item.id);
-      showToast({
-        message: `${item.name} deleted`,
-        action: {
-          label: 'Undo',
-          onPress: () => listStore.getState().undoChange(change),
-        },
-      });
+      showUndoToast(`${item.name} deleted`, change);
       onClose();
     },
   };

@@ -4,7 +4,6 @@ import type {ReactElement} from 'react';
 import type {ItemText} from '@/entities/item/model/ItemText';
 import {useCategoryResolver} from '@/entities/item/model/useCategoryResolver';
 import {ItemRow} from '@/entities/item/ui/ItemRow';
-import {QuantityBadge} from '@/entities/item/ui/QuantityBadge';
 
 import {RowWithAction} from './RowWithAction';
 
@@ -28,7 +27,7 @@ export function IngredientRow({
       onPress={onRemove}>
       <ItemRow
         item={{...ingredient, categoryId: resolveCategoryId(ingredient)}}
-        trailing={<QuantityBadge quantity={ingredient.quantity} />}
+
         onPress={onEdit}
       />
     </RowWithAction>

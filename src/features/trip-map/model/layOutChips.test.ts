@@ -11,7 +11,7 @@ import {createLargeList} from '@dev/scenarios/tripScenarios';
 
 import {layOutChips} from './layOutChips';
 
-const PHONE_MAP_SIDE = 356;
+const PHONE_MAP_SIDE = 342;
 const LARGE_LIST = createLargeList(40, 60);
 
 function layOutMap({stores: [store], items, placements = []}, zoom = 1) {

@@ -24,6 +24,7 @@ export function TripCanvas({store, model}: TripCanvasProps): ReactElement {
   return (
     <StoreCanvas
       gridSize={store}
+      shouldOpenLegible
       focusPoint={
         model.selectedAisle && getRectCenter(model.selectedAisle.rect)
       }
