@@ -122,7 +122,7 @@ export const COMMUNITY_SCENARIOS: Record<string, () => Scenario> = {
   'community-zoom-asia-country': () => createMapScenario(36.5, 136, 5),
   'community-zoom-asia-city': () => createMapScenario(35.6, 139.75, 9.3),
   'community-zoom-asia-neighbourhood': () =>
-    createMapScenario(22.315, 114.17, 13),
+    createMapScenario(14.582, 120.995, 12.6),
   'community-zoom-antimeridian': () => createMapScenario(-17.2, 179.3, 7),
   'community-map-moved': () =>
     createLondonScenario({location: 'granted'}, {press: 'Zoom out'}),
@@ -179,6 +179,9 @@ export const COMMUNITY_SCENARIOS: Record<string, () => Scenario> = {
       {fill: 'Coordinates', text: '12 High Street'},
       {press: 'Show on map'},
     ),
+  'community-publish-photo': () => createPublishScenario({}, {press: 'Photos'}),
+  'community-publish-camera-denied': () =>
+    createPublishScenario({photoPicker: 'denied'}, {press: 'Camera'}),
   'community-publish-banned': () =>
     createPublishScenario({communityApi: 'authorBanned'}, ...COMPLETE_FORM, {
       press: 'Publish',

@@ -43,8 +43,8 @@ const LAYOUT_ROWS: LayoutRow[] = [
   ['Union Produce', 'Union Square', 40.7359, -73.9951],
   ['Orchard Deli', 'Lower East Side', 40.7165, -73.987],
   ['Bay Grocer', 'Mission, San Francisco', 37.76, -122.419],
-  ['Harbour Fresh', 'Mong Kok', 22.3193, 114.1694],
-  ['Peak Provisions', 'Sham Shui Po', 22.3317, 114.1602],
+  ['Harbour Fresh', 'Malate, Manila', 14.5665, 120.9955],
+  ['Palm Provisions', 'Sampaloc, Manila', 14.6105, 121.0025],
   ['Sakura Mart', 'Nakano, Tokyo', 35.7074, 139.6638],
   ['Island Market', 'Taveuni, Fiji', -16.79, -179.98],
 ];

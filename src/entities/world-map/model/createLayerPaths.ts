@@ -17,15 +17,51 @@ import {
   LINE_LAYERS,
   type LayerName,
   type Tile,
+  type TileLevel,
   type Tileset,
 } from './Tileset';
 
-const decodeLayers = memoizeByReference((tile: Tile) =>
-  Object.fromEntries(
+/** From this zoom, the straight segments of the data are long enough to see. */
+const MIN_SMOOTHING_ZOOM = 9;
+
+function decodeLayers(
+  tile: Tile,
+  refinePath: (vertices: Vertex[]) => Vertex[],
+): Record<string, Vertex[][]> {
+  return Object.fromEntries(
     [...AREA_LAYERS, ...LINE_LAYERS].map(layer => [
       layer,
-      tile[layer]?.split(' ').map(polyline => decode(polyline, 0)) ?? [],
+      tile[layer]
+        ?.split(' ')
+        .map(polyline => refinePath(decode(polyline, 0))) ?? [],
     ]),
+  );
+}
+
+/** One pass of Chaikin's algorithm. Vertices on a tile's edge stay, so tiles meet. */
+function cutCorners(vertices: Vertex[], extent: number): Vertex[] {
+  return vertices.flatMap(([x, y], index): Vertex[] => {
+    const neighbors = [vertices[index - 1], vertices[index + 1]];
+    const isFixed =
+      !neighbors.every(Boolean) || x % extent === 0 || y % extent === 0;
+    return isFixed
+      ? [[x, y]]
+      : neighbors.map(([neighborX, neighborY]) => [
+          (3 * x + neighborX) / 4,
+          (3 * y + neighborY) / 4,
+        ]);
+  });
+}
+
+const getLayers = memoizeByReference((tile: Tile) =>
+  decodeLayers(tile, vertices => vertices),
+);
+
+const getSmoothingDecoder = memoizeByReference(({extent}: TileLevel) =>
+  memoizeByReference((tile: Tile) =>
+    decodeLayers(tile, vertices =>
+      cutCorners(cutCorners(vertices, extent), extent),
+    ),
   ),
 );
 
@@ -42,6 +78,8 @@ export function createLayerPaths(
   const worldSize = getWorldSize(camera.zoom);
   const tileSize = worldSize / 2 ** level.zoom;
   const scale = tileSize / level.extent;
+  const decodeTile =
+    camera.zoom < MIN_SMOOTHING_ZOOM ? getLayers : getSmoothingDecoder(level);
   const paths = {
     land: '',
     lakes: '',
@@ -67,7 +105,7 @@ export function createLayerPaths(
         .map(vertices => `M${vertices.map(formatVertex).join('L')}`)
         .join('');
 
-    const layers = decodeLayers(tile);
+    const layers = decodeTile(tile);
     for (const layer of AREA_LAYERS) {
       paths[layer] += formatPaths(
         layers[layer].map(ring => clipPolygon(ring, clipBox)),

@@ -54,15 +54,18 @@ interface LabelSources {
 }
 
 const CITY_POPULATION = 500_000;
+/** Major cities outrank countries. The threshold falls with the area in view. */
+const MAJOR_CITY_POPULATION_AT_ZOOM_0 = 160_000_000;
 const MAX_COUNTRY_ZOOM = 6.5;
-const MIN_TOWN_ZOOM = 2;
+const MIN_TOWN_ZOOM = 2.5;
 /** Beyond this zoom a town is an area, so its name is centered without a dot. */
 const MAX_TOWN_DOT_ZOOM = 9.5;
 const MAX_TOWN_CANDIDATES = 250;
-const MIN_COUNTRY_RADIUS = 6;
+/** A country is named once it is about twice this wide, in dp. */
+const MIN_COUNTRY_RADIUS = 8;
 const MIN_MARKER_TITLE_ZOOM = 9;
 const MAX_MARKER_TITLE_WIDTH = 120;
-const LABEL_GAP = 3;
+const LABEL_GAP = 4;
 
 /** `alignment` is the fraction of the label that lies left of and above `anchor`. */
 function createLabel(
@@ -101,59 +104,77 @@ function createRingOptions({center, radius, label}: DistanceRing): MapLabel[] {
   );
 }
 
-function createTownOptions(town: Town, dot: Point, zoom: number): MapLabel[] {
-  const kind = town.population >= CITY_POPULATION ? 'city' : 'town';
-  const label = createLabel(kind, town.name, dot);
-  const {rect} = label;
-  const offset = rect.h / 2 + LABEL_GAP;
-  return zoom > MAX_TOWN_DOT_ZOOM
-    ? [label]
-    : [-offset, offset].map(y => ({
-        ...label,
-        dot,
-        rect: {...rect, y: rect.y + y},
-      }));
+function shiftLabel(label: MapLabel, offsetY: number): MapLabel {
+  return {...label, rect: {...label.rect, y: label.rect.y + offsetY}};
 }
 
-function isCountryLabelled(
-  {name, lat, radius}: Country,
-  zoom: number,
-): boolean {
+function createTownOptions(
+  town: Town,
+  {camera, size}: LabelSources,
+): MapLabel[] {
+  const kind = town.population >= CITY_POPULATION ? 'city' : 'town';
+  const center = getScreenPoint(town, camera, size);
+  const label = createLabel(kind, town.name, center);
+  const step = label.rect.h / 2 + LABEL_GAP;
+  const options =
+    camera.zoom > MAX_TOWN_DOT_ZOOM
+      ? [label, shiftLabel(label, step)]
+      : [-step, step].map(offset => ({
+          ...shiftLabel(label, offset),
+          dot: center,
+        }));
+  // Pins gather on cities, so a city's name may move further to clear them.
+  return kind === 'city'
+    ? [...options, shiftLabel(label, 1.5 * step), shiftLabel(label, 2 * step)]
+    : options;
+}
+
+function createCountryOptions(
+  country: Country,
+  {camera, size}: LabelSources,
+): MapLabel[] {
   const screenRadius =
-    ((radius / 360) * getWorldSize(zoom)) / Math.cos(lat * RADIANS_PER_DEGREE);
-  return (
-    zoom <= MAX_COUNTRY_ZOOM &&
-    screenRadius >= Math.max(MIN_COUNTRY_RADIUS, name.length * zoom * 0.4)
+    ((country.radius / 360) * getWorldSize(camera.zoom)) /
+    Math.cos(country.lat * RADIANS_PER_DEGREE);
+  if (camera.zoom > MAX_COUNTRY_ZOOM || screenRadius < MIN_COUNTRY_RADIUS) {
+    return [];
+  }
+  const label = createLabel(
+    'country',
+    country.name.toUpperCase(),
+    getScreenPoint(projectPoint(country), camera, size),
+  );
+  return [0, 0.7, -0.7].map(fraction =>
+    shiftLabel(label, fraction * screenRadius),
   );
 }
 
 /** Returns the possible placements of each label, most important label first. */
 function createCandidates(
-  {camera, size, markers, rings, countries, towns}: LabelSources,
+  sources: LabelSources,
   markerRects: Rect[],
 ): MapLabel[][] {
-  const {zoom} = camera;
+  const {camera, markers, rings, countries} = sources;
+  const towns = sources.towns.slice(
+    0,
+    camera.zoom < MIN_TOWN_ZOOM ? 0 : MAX_TOWN_CANDIDATES,
+  );
+  const townOptions = towns.map(town => createTownOptions(town, sources));
+  const majorCityCount = towns.filter(
+    town =>
+      town.population >= MAJOR_CITY_POPULATION_AT_ZOOM_0 / 4 ** camera.zoom,
+  ).length;
+
   return [
     ...markers.map(({title}, index) =>
-      title && zoom >= MIN_MARKER_TITLE_ZOOM
+      title && camera.zoom >= MIN_MARKER_TITLE_ZOOM
         ? createTitleOptions(title, markerRects[index])
         : [],
     ),
     ...rings.map(createRingOptions),
-    ...countries
-      .filter(country => isCountryLabelled(country, zoom))
-      .map(country => [
-        createLabel(
-          'country',
-          country.name.toUpperCase(),
-          getScreenPoint(projectPoint(country), camera, size),
-        ),
-      ]),
-    ...towns
-      .slice(0, zoom < MIN_TOWN_ZOOM ? 0 : MAX_TOWN_CANDIDATES)
-      .map(town =>
-        createTownOptions(town, getScreenPoint(town, camera, size), zoom),
-      ),
+    ...townOptions.slice(0, majorCityCount),
+    ...countries.map(country => createCountryOptions(country, sources)),
+    ...townOptions.slice(majorCityCount),
   ];
 }
 

@@ -45,27 +45,28 @@ export function MapLegend({tileset, camera}: MapLegendProps): ReactElement {
           </AppText>
         </View>
       )}
-      <View style={styles.scale}>
-        <View style={[styles.scaleBar, {width: scale.length}]} />
+      <View style={styles.plate}>
+        <View style={styles.scale}>
+          <View style={[styles.scaleBar, {width: scale.length}]} />
+          <AppText allowFontScaling={false} style={styles.smallPrint}>
+            {formatDistance(scale.meters)}
+          </AppText>
+        </View>
         <AppText allowFontScaling={false} style={styles.smallPrint}>
-          {formatDistance(scale.meters)}
+          Natural Earth · GeoNames (CC BY)
         </AppText>
       </View>
-      <AppText allowFontScaling={false} style={styles.smallPrint}>
-        Natural Earth · © GeoNames (CC BY 4.0)
-      </AppText>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  legend: {flex: 1, alignItems: 'flex-start', gap: 2},
+  legend: {flex: 1, alignItems: 'flex-start', gap: spacing.xs},
   nearestTown: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    marginBottom: spacing.xs,
     paddingLeft: spacing.sm,
     paddingRight: spacing.md,
     paddingVertical: spacing.xs,
@@ -74,6 +75,12 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: `0 2px 8px ${colors.shadow}`,
   },
   nearestTownText: {flexShrink: 1},
+  plate: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.sm,
+    backgroundColor: colors.card,
+  },
   scale: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   scaleBar: {
     height: 6,
@@ -81,5 +88,5 @@ const useStyles = createThemedStyles(colors => ({
     borderTopWidth: 0,
     borderColor: colors.text,
   },
-  smallPrint: {fontSize: 11, lineHeight: 14, opacity: 0.8},
+  smallPrint: {fontSize: 10.5, lineHeight: 14, color: colors.secondaryText},
 }));

@@ -6,6 +6,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
+import type {Size} from '@/shared/lib/geometry';
+
 import {getScreenPoint, type Camera} from '../model/projection';
 import {Basemap, type BasemapProps} from './Basemap';
 import {useLiveMap} from './LiveMap';
@@ -17,6 +19,17 @@ import {useLiveMap} from './LiveMap';
 const OVERSCAN = 128;
 const REDRAW_DISTANCE = OVERSCAN * 0.75;
 const REDRAW_ZOOM_CHANGE = 0.5;
+const NEGLIGIBLE_DRIFT = 1e-6;
+
+/** Measures how far `camera` has moved from `origin`. A redraw is due at 1. */
+function getDrift(origin: Camera, camera: Camera, size: Size): number {
+  'worklet';
+  const {x, y} = getScreenPoint(origin, camera, size);
+  return Math.max(
+    Math.hypot(x - size.width / 2, y - size.height / 2) / REDRAW_DISTANCE,
+    Math.abs(camera.zoom - origin.zoom) / REDRAW_ZOOM_CHANGE,
+  );
+}
 
 /**
  * Shows the basemap for `camera`, the resting camera. While the map moves, the
@@ -25,20 +38,20 @@ const REDRAW_ZOOM_CHANGE = 0.5;
 export function MovingBasemap(props: BasemapProps): ReactElement {
   const {camera: restingCamera, size} = props;
   const {liveCamera} = useLiveMap();
-  const [interim, setInterim] = useState<{camera: Camera; since: Camera}>();
-  const camera =
-    interim?.since === restingCamera ? interim.camera : restingCamera;
+  const [camera, setCamera] = useState(restingCamera);
 
   function redrawAtLiveCamera(): void {
-    setInterim({camera: liveCamera.get(), since: restingCamera});
+    setCamera({...liveCamera.get()});
   }
 
   useAnimatedReaction(
     () => {
-      const {x, y} = getScreenPoint(camera, liveCamera.get(), size);
+      const currentCamera = liveCamera.get();
+      const isAtRest =
+        getDrift(restingCamera, currentCamera, size) < NEGLIGIBLE_DRIFT;
       const isStale =
-        Math.hypot(x - size.width / 2, y - size.height / 2) > REDRAW_DISTANCE ||
-        Math.abs(liveCamera.get().zoom - camera.zoom) > REDRAW_ZOOM_CHANGE;
+        getDrift(camera, currentCamera, size) >
+        (isAtRest ? NEGLIGIBLE_DRIFT : 1);
       return isStale ? camera : null;
     },
     (staleCamera, previousStaleCamera) => {

@@ -55,6 +55,14 @@ export function OrientationLayer({
           <Circle key={radius} cx={center.x} cy={center.y} r={radius} />
         ))}
       </G>
+      {rings.length > 0 && (
+        <Circle
+          cx={rings[0].center.x}
+          cy={rings[0].center.y}
+          r={2}
+          fill={colors.userPosition}
+        />
+      )}
     </>
   );
 }

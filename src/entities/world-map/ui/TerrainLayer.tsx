@@ -13,7 +13,7 @@ import {useMapColors} from './mapColors';
 const SQUARE_METERS_PER_PERSON = 420;
 const MAX_BUILT_UP_AREAS = 60;
 const MAX_BUILT_UP_RADIUS = 520;
-const MIN_WATER_OPACITY = 0.3;
+const MIN_WATER_OPACITY = 0.45;
 
 interface TerrainLayerProps {
   tileset: Tileset;
@@ -64,6 +64,7 @@ export const TerrainLayer = memo(function TerrainLayer({
           cx={x}
           cy={y}
           r={radius}
+          fillOpacity={getFadeOpacity(zoom, 14.5)}
           fill={`url(#${gradientId})`}
         />
       ))}

@@ -1,8 +1,8 @@
 import {useTheme} from '@/shared/theme/ThemeProvider';
 
 const LIGHT_MAP_COLORS = {
-  land: '#EDF2E6',
-  builtUpArea: '#FCF3DF',
+  land: '#E7F0DF',
+  builtUpArea: '#FBF6E9',
   water: '#B5DAEC',
   grid: '#14212B',
   countryBorder: '#94A09B',
@@ -15,12 +15,12 @@ const LIGHT_MAP_COLORS = {
 export type MapColors = typeof LIGHT_MAP_COLORS;
 
 const DARK_MAP_COLORS: MapColors = {
-  land: '#1E2A2B',
-  builtUpArea: '#353C3C',
-  water: '#0B1722',
+  land: '#263534',
+  builtUpArea: '#39444A',
+  water: '#0D1C2B',
   grid: '#F1F5F7',
-  countryBorder: '#66787C',
-  stateBorder: '#3D4C4F',
+  countryBorder: '#73868A',
+  stateBorder: '#47585A',
   userPosition: '#7DB2FF',
   markerOutline: '#0A0F12',
   labelHalo: 'rgba(17, 26, 31, 0.85)',

@@ -73,7 +73,9 @@ function SignedInAccount({session}: {session: Session}): ReactElement {
           <AppText variant="overline" color="secondaryText">
             Signed in as
           </AppText>
-          <AppText variant="strong">{session.email}</AppText>
+          <AppText variant="strong" numberOfLines={1} ellipsizeMode="middle">
+            {session.email}
+          </AppText>
         </View>
       </Card>
       <OwnLayoutsSection authorId={session.authorId} />

@@ -27,11 +27,7 @@ export function ImportFooter({
     <>
       <Banner
         tone="success"
-        message={
-          isTodayStore
-            ? "In My stores, and set as today's store"
-            : 'In My stores'
-        }
+        message={isTodayStore ? 'In My stores, set for today' : 'In My stores'}
       />
       <Button
         icon={ShoppingCart}

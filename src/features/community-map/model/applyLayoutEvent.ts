@@ -1,7 +1,7 @@
 import type {LayoutEvent, PinSearchResult} from '@/shared/api/types';
 import {isWithinBounds, type GeoBounds} from '@/shared/lib/geography';
 
-export const MAX_PIN_COUNT = 50;
+const MAX_PIN_COUNT = 50;
 
 /** Returns the result of a search of `bounds`, brought up to date with `event`. */
 export function applyLayoutEvent(

@@ -19,18 +19,23 @@ export function MapNotices({model}: {model: CommunityMapModel}): ReactElement {
 
   return (
     <View pointerEvents="box-none" style={styles.notices}>
-      {errorMessage !== undefined &&
-        (isOnline ? (
-          <Banner
-            tone="danger"
-            message={errorMessage}
-            action={{label: 'Retry', onPress: model.retrySearch}}
-          />
-        ) : (
-          <Banner tone="warning" icon={WifiOff} message={errorMessage} />
-        ))}
+      {errorMessage !== undefined && (
+        <View style={styles.raised}>
+          {isOnline ? (
+            <Banner
+              tone="danger"
+              message={errorMessage}
+              action={{label: 'Retry', onPress: model.retrySearch}}
+            />
+          ) : (
+            <Banner tone="warning" icon={WifiOff} message={errorMessage} />
+          )}
+        </View>
+      )}
       {userLocation.failure && (
-        <LocationBanner failure={userLocation.failure} />
+        <View style={styles.raised}>
+          <LocationBanner failure={userLocation.failure} />
+        </View>
       )}
       <View pointerEvents="box-none" style={styles.centered}>
         {model.hasMoved && isOnline && (
@@ -38,10 +43,14 @@ export function MapNotices({model}: {model: CommunityMapModel}): ReactElement {
             icon={Search}
             label="Search this area"
             onPress={model.searchVisibleArea}
-            style={styles.searchButton}
+            style={[styles.raised, styles.searchButton]}
           />
         )}
-        {userLocation.isLocating && <Badge label="Finding you…" />}
+        {userLocation.isLocating && (
+          <View style={styles.raised}>
+            <Badge label="Finding you…" />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -56,9 +65,6 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.sm,
   },
   centered: {alignItems: 'center', gap: spacing.sm},
-  searchButton: {
-    minHeight: MIN_TOUCH_TARGET,
-    borderRadius: radii.pill,
-    boxShadow: `0 2px 8px -2px ${colors.scrim}`,
-  },
+  raised: {borderRadius: radii.lg, boxShadow: `0 2px 8px -2px ${colors.scrim}`},
+  searchButton: {minHeight: MIN_TOUCH_TARGET, borderRadius: radii.pill},
 }));

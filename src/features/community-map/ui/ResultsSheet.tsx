@@ -31,9 +31,7 @@ function describeResults(model: CommunityMapModel): {
     return {title: `${count} shown`, caption: 'Zoom in for more'};
   }
   if (model.pins.length > 0) {
-    const origin = model.userLocation.position
-      ? 'you'
-      : 'the centre of your search';
+    const origin = model.userLocation.position ? 'you' : 'the centre';
     return {
       title: `${count} in this area`,
       caption: `Nearest to ${origin} first`,

@@ -59,6 +59,12 @@ function findPosition(text: string): GeoPoint | undefined {
   if (!groups || /^-?\d+,\d+$/.test(text)) {
     return undefined;
   }
+  const hasRepeatedAxis = /[NS]{2}|[EW]{2}/.test(
+    [groups[4], groups[9]].join(''),
+  );
+  if (hasRepeatedAxis) {
+    return undefined;
+  }
   const [first, second] = [groups.slice(0, 5), groups.slice(5)].map(parseAngle);
   return ['E', 'W'].includes(groups[4])
     ? {lat: second, lon: first}

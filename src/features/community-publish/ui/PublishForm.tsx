@@ -25,8 +25,8 @@ import {PositionField} from './PositionField';
 
 const FIELD_LABELS = {
   storeName: 'store name',
-  position: 'position',
   areaName: 'area',
+  position: 'position',
   acceptsGuidelines: 'guidelines',
 };
 
@@ -64,7 +64,7 @@ export function PublishForm(props: PublishFormProps): ReactElement {
         {onPublishAsNew && (
           <Banner
             tone="info"
-            message="This replaces the version on the map."
+            message="Replaces the published version"
             action={{label: 'Publish as new', onPress: publishAsNew}}
           />
         )}

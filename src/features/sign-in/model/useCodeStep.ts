@@ -52,6 +52,9 @@ export function useCodeStep(email: string): CodeStepModel {
       });
     },
     onError(error) {
+      if (getErrorKind(error) === 'codeIncorrect') {
+        setCode('');
+      }
       if (SPENT_CODE_KINDS.includes(getErrorKind(error))) {
         setSecondsUntilResend(0);
       }

@@ -19,6 +19,7 @@ const emailFormSchema = object({
     )
     // yup's own rule accepts a dotless domain and refuses an international one.
     .matches(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, INVALID_EMAIL_MESSAGE)
+    .matches(/^[ -~]*(@|$)/, 'Use only unaccented Latin letters before the @')
     .defined(),
 });
 

@@ -23,7 +23,7 @@ export function CodeStep({email, onChangeEmail}: CodeStepProps): ReactElement {
       <StepIntro
         icon={MailOpen}
         title="Check your email"
-        message={`Enter the code we sent to ${email}. It works for 10 minutes.`}
+        message={`Enter the six-digit code we sent to ${email}`}
       />
       <CodeInput
         code={code}

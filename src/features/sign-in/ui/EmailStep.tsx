@@ -18,7 +18,7 @@ export function EmailStep(props: EmailStepProps): ReactElement {
       <StepIntro
         icon={CircleUser}
         title="What's your email?"
-        message="We'll send a six-digit code. There's no password, and nobody sees your address."
+        message="We'll send a six-digit code. There's no password, and other shoppers never see your address."
       />
       <FormTextField
         autoFocus
