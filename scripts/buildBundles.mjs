@@ -45,9 +45,18 @@ for (const platform of ['android', 'ios']) {
     devModules.length === 0,
     `The ${platform} release bundle includes ${devModules.join(', ')}.`,
   );
+  // As in Gradle, -output-source-map moves debug information out of the bytecode.
   execFileSync(
     HERMESC_PATH,
-    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    [
+      '-O',
+      '-w',
+      '-output-source-map',
+      '-emit-binary',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ],
     {stdio: 'inherit'},
   );
   console.log(

@@ -60,7 +60,7 @@ function describeFreePlan(
   return {
     subtitle: 'See what Pro adds',
     terms: canPurchase
-      ? `Free for ${TRIAL_DAYS} days, until ${trialEndDate}. Cancel any time.`
+      ? `Free for ${TRIAL_DAYS} days, until ${trialEndDate}.`
       : "You're on the free plan.",
   };
 }

@@ -18,8 +18,7 @@ export const PAYWALL_NOTICES: Record<PaywallStatus, PaywallNotice> = {
   pending: {tone: 'info', message: 'Waiting for the app store…'},
   slow: {
     tone: 'warning',
-    message:
-      "This is taking longer than usual. You can leave this screen: Pro unlocks once it's confirmed.",
+    message: 'This is taking longer than usual. You can keep using the app.',
   },
   subscribed: {tone: 'success', message: "You're subscribed"},
   awaitingApproval: {

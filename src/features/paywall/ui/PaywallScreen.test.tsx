@@ -13,7 +13,7 @@ import {
 } from '@dev/testing/renderApp';
 
 const OFFLINE_MESSAGE = "You're offline — try again when connected";
-const TRIAL_OFFER = 'Free for 7 days, until 16 Jan 2027. Cancel any time.';
+const TRIAL_OFFER = 'Free for 7 days, until 16 Jan 2027.';
 const FEATURE_TITLE =
   /^(Advanced routes|Unlimited (custom stores|Quick Meals)|Automatic staples|Full (history|analytics)|Map image and PDF export|Premium accent colours|Alternate app icons)$/;
 

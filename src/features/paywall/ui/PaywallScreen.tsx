@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 
 import {usePlanSummary} from '@/entities/entitlement/model/usePlanSummary';
 import type {StackScreenProps} from '@/shared/navigation/routes';
+import {COMPACT_FONT_SCALE} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Banner} from '@/shared/ui/Banner';
 import {Button} from '@/shared/ui/Button';
@@ -31,7 +32,11 @@ export function PaywallScreen({
   const footer = (
     <>
       {notice && <Banner {...notice} />}
-      <AppText variant="label" color="secondaryText" align="center">
+      <AppText
+        variant="label"
+        color="secondaryText"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {terms}
       </AppText>
       <ButtonRow>

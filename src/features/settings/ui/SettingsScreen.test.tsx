@@ -221,3 +221,16 @@ describe('a lapse of Pro', () => {
     ]);
   });
 });
+
+it.each([
+  ['Account', /account/i],
+  ['Community guidelines', /guidelines/i],
+  ['Backup', /backup/i],
+  ['Privacy', /privacy/i],
+])('opens the %s screen', async (label, expectedTitle) => {
+  await renderApp(FREE_SETTINGS);
+
+  await pressButton(label);
+
+  expect(screen.getAllByRole('heading')[0]).toHaveTextContent(expectedTitle);
+});

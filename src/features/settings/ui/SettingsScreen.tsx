@@ -1,9 +1,5 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Repeat from 'lucide-react-native/icons/repeat';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
@@ -23,6 +19,7 @@ import {useSettingsScreen} from '../model/useSettingsScreen';
 import {AccentColorPicker} from './AccentColorPicker';
 import {AppIconPicker} from './AppIconPicker';
 import {FeedbackCard} from './FeedbackCard';
+import {LinkSections} from './LinkSections';
 import {RouteStrategyPicker} from './RouteStrategyPicker';
 import {ThemePicker} from './ThemePicker';
 
@@ -75,38 +72,7 @@ export function SettingsScreen(): ReactElement {
             />
           </ListCard>
         </Section>
-        <Section title="Community">
-          <ListCard>
-            <LinkRow
-              icon={UserRound}
-              title="Account"
-              subtitle="Sign-in and the layouts you've published"
-              onPress={() => navigation.navigate('Account')}
-            />
-            <LinkRow
-              icon={BookOpen}
-              title="Community guidelines"
-              subtitle="What belongs on the map"
-              onPress={() => navigation.navigate('Guidelines')}
-            />
-          </ListCard>
-        </Section>
-        <Section title="Your data">
-          <ListCard>
-            <LinkRow
-              icon={ArchiveRestore}
-              title="Backup"
-              subtitle="Save a copy, or move to a new phone"
-              onPress={() => navigation.navigate('Backup')}
-            />
-            <LinkRow
-              icon={ShieldCheck}
-              title="Privacy"
-              subtitle="What stays on your phone"
-              onPress={() => navigation.navigate('Privacy')}
-            />
-          </ListCard>
-        </Section>
+        <LinkSections />
       </ScreenScrollView>
     </Screen>
   );
