@@ -15,6 +15,8 @@ jest.mock('@notifee/react-native', () => {
     removeListeners() {},
     async createChannel() {},
     async cancelNotification() {},
+    async cancelDisplayedNotification() {},
+    async cancelTriggerNotification() {},
     async cancelAllNotificationsWithIds() {},
     async displayNotification() {},
     async createTriggerNotification() {},

@@ -53,12 +53,14 @@ async function scheduleReminder(
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
-  await cancelReminder();
   const notification = createReminderNotification(content, {shouldAlert: true});
   // notifee throws on a trigger that is not in the future.
   if (time.getTime() <= Date.now()) {
+    await notifee.cancelTriggerNotification(NOTIFICATION_ID);
     await notifee.displayNotification(notification);
   } else {
+    await notifee.cancelDisplayedNotification(NOTIFICATION_ID);
+    // This replaces the trigger of the same id, with no gap in which it is lost.
     await notifee.createTriggerNotification(notification, {
       type: TriggerType.TIMESTAMP,
       timestamp: time.getTime(),

@@ -38,12 +38,16 @@ export function useReminderSync(reminderAt: string): void {
     }
 
     function startSync(): void {
-      // The next change of the list or of the app's state retries a failure.
+      // The next list change or return to the foreground retries a failure.
       syncNotification().catch(() => {});
     }
 
     startSync();
-    const subscription = AppState.addEventListener('change', startSync);
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        startSync();
+      }
+    });
     return () => {
       isStale = true;
       subscription.remove();
