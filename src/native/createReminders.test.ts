@@ -10,7 +10,7 @@ import {createReminders} from './createReminders';
 
 // The real module, so that notifee's own validation checks every argument.
 jest.mock('@notifee/react-native', () => {
-  require('react-native').NativeModules.NotifeeApiModule = {
+  jest.requireActual('react-native').NativeModules.NotifeeApiModule = {
     addListener() {},
     removeListeners() {},
     async createChannel() {},

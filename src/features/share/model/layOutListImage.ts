@@ -49,12 +49,17 @@ function estimateItemsHeight(items: Item[]): number {
   );
 }
 
-/** Fills `columnCount` columns of about `columnHeight`, splitting long groups. */
+function estimateGroupsHeight(groups: SharedGroup[]): number {
+  const items = groups.flatMap(group => group.items);
+  return groups.length * HEADING_HEIGHT + estimateItemsHeight(items);
+}
+
+/** Fills `columnCount` columns to about the same height, splitting long groups. */
 function fillColumns(
   groups: SharedGroup[],
   columnCount: number,
-  columnHeight: number,
 ): SharedGroup[][] {
+  const columnHeight = estimateGroupsHeight(groups) / columnCount;
   const columns = Array.from({length: columnCount}, (): SharedGroup[] => []);
   let offset = 0;
 
@@ -62,10 +67,8 @@ function fillColumns(
     const itemsByColumn = columns.map((): Item[] => []);
     offset += HEADING_HEIGHT;
     for (const block of chunkArray(group.items, BLOCK_ITEM_COUNT)) {
-      const blockHeight = estimateItemsHeight(block);
-      const columnIndex = Math.floor((offset + blockHeight / 2) / columnHeight);
-      itemsByColumn[columnIndex].push(...block);
-      offset += blockHeight;
+      itemsByColumn[Math.floor(offset / columnHeight)].push(...block);
+      offset += estimateItemsHeight(block);
     }
     itemsByColumn.forEach((items, columnIndex) => {
       if (items.length > 0) {
@@ -80,15 +83,13 @@ export function layOutListImage(
   {groups}: SharedList,
   store: Size = {width: 0, height: 0},
 ): ListImageLayout {
-  const items = groups.flatMap(group => group.items);
+  const itemCount = groups.flatMap(group => group.items).length;
   const isNarrow =
-    items.length <= MAX_NARROW_ITEM_COUNT &&
+    itemCount <= MAX_NARROW_ITEM_COUNT &&
     Math.max(store.width, store.height) <= MAX_NARROW_STORE_SIDE;
   const {width, columnCount} = isNarrow ? NARROW_FORMAT : WIDE_FORMAT;
-  const columnHeight =
-    (groups.length * HEADING_HEIGHT + estimateItemsHeight(items)) / columnCount;
+  const columns = fillColumns(groups, columnCount);
+  const legendHeight = Math.max(...columns.map(estimateGroupsHeight));
 
-  return columnHeight > MAX_LEGEND_HEIGHT
-    ? {width}
-    : {width, columns: fillColumns(groups, columnCount, columnHeight)};
+  return legendHeight > MAX_LEGEND_HEIGHT ? {width} : {width, columns};
 }
