@@ -15,10 +15,7 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: [
-    '<rootDir>/dev/testing/setUpJest.js',
-    '<rootDir>/dev/testing/setUpBottomSheetMock.js',
-  ],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.js'],
   testTimeout: 120_000,
   transform: {
     // Jest runs CommonJS, in which `import()` needs an experimental Node flag.

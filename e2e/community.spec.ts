@@ -78,10 +78,10 @@ test('updating and unpublishing a layout change an open map', async ({
   await tapControls(authorPage, 'Update');
   await expect(getControl(shopperPage, 'Pin: Renamed')).toBeVisible();
   await tapControls(authorPage, 'Renamed', 'Unpublish');
-  await authorPage
-    .getByRole('dialog', {name: 'Unpublish Renamed?'})
-    .getByRole('button', {name: 'Unpublish'})
-    .tap();
+  await expect(authorPage.getByRole('dialog')).toHaveText([
+    /^Unpublish Renamed/,
+  ]);
+  await tapControls(authorPage, 'Unpublish');
 
   await expect(shopperPage.getByText('No layouts here yet')).toBeVisible();
   await shopperPage.close();

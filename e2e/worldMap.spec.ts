@@ -60,7 +60,8 @@ test("dragging the pin moves a store's position", async ({page}) => {
   await openScenario(page, 'community-publish-position');
 
   await dragBy(getControl(page, 'Store pin'), {x: -120, y: 0});
-  await getControl(page, 'Confirm position').tap();
+  // Chromium can consume a tap that closely follows a fast drag.
+  await getControl(page, 'Confirm position').click();
 
   await expect(getControl(page, 'Area')).toHaveValue('Clerkenwell');
 });

@@ -19,7 +19,7 @@ const LEVELS = [
   {zoom: 4, extent: 2048, tolerance: 2, minPopulation: 40_000},
   {zoom: 6, extent: 4096, tolerance: 1.5, minPopulation: 0},
 ];
-const MIN_TOWN_POPULATION = 2000;
+const MIN_TOWN_POPULATION = 2500;
 const TOWN_DECIMAL_PLACES = 3;
 /** GeoNames codes of abandoned, destroyed and historical places. */
 const EXCLUDED_FEATURE_CODES = ['PPLQ', 'PPLW', 'PPLH', 'PPLCH'];

@@ -12,9 +12,17 @@ import {getControl} from './scenario';
 
 export const API_PORT = process.env.TEST_API_PORT ?? '5051';
 
+function isInOpeningSheet(element: Element) {
+  const sheetBox = element.closest('[role="dialog"]')?.getBoundingClientRect();
+  return sheetBox !== undefined && sheetBox.bottom > window.innerHeight + 1;
+}
+
+/** Waits for each control's sheet to finish opening, so that no tap misses. */
 export async function tapControls(page: Page, ...labels: string[]) {
   for (const label of labels) {
-    await getControl(page, label).tap();
+    const control = getControl(page, label);
+    await expect.poll(() => control.evaluate(isInOpeningSheet)).toBe(false);
+    await control.tap();
   }
 }
 

@@ -27,7 +27,7 @@ export const LABEL_METRICS = {
   town: {fontSize: 12, padding: 18},
 };
 
-export type LabelKind = keyof typeof LABEL_METRICS;
+type LabelKind = keyof typeof LABEL_METRICS;
 
 export interface MapLabel {
   kind: LabelKind;

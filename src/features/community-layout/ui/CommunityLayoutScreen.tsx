@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState, type ReactElement} from 'react';
 
 import {DownloadStatus} from '@/entities/community-layout/ui/DownloadStatus';
+import {API_ERROR_MESSAGES} from '@/shared/api/ApiError';
 import type {StackScreenProps} from '@/shared/navigation/routes';
 import {Button} from '@/shared/ui/Button';
 import {EmptyState} from '@/shared/ui/EmptyState';
@@ -21,7 +22,7 @@ const PROBLEMS = {
   removed: {
     icon: MapPinOff,
     title: 'Layout removed',
-    message: 'This layout is no longer on the community map.',
+    message: API_ERROR_MESSAGES.notFound,
   },
   newerVersion: {
     icon: CircleArrowUp,

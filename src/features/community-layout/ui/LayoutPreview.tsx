@@ -59,6 +59,7 @@ export function LayoutPreview({
         {cellSize => <StoreDrawing store={store} cellSize={cellSize} />}
       </StoreCanvas>
       <ScreenList
+        tabIndex={0}
         data={aisles}
         keyExtractor={aisle => aisle.id}
         ListHeaderComponent={header}

@@ -220,6 +220,7 @@ describe('live pins', () => {
 
   it('closes the socket when the user leaves the screen', async () => {
     const {communitySocket} = await openMap();
+    expect(communitySocket.openConnections.size).toBe(1);
 
     await openDrawerScreen('List');
 
