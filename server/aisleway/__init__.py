@@ -25,6 +25,8 @@ def create_app(config_overrides: Mapping[str, Any] | None = None) -> Flask:
     app = Flask(__name__, static_folder=None)
     app.config.update(load_config())
     app.config.update(config_overrides or {})
+    # Merging would answer with an HTML redirect.
+    app.url_map.merge_slashes = False
 
     proxy_count = app.config["TRUSTED_PROXY_COUNT"]
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]

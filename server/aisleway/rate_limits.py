@@ -1,9 +1,15 @@
 """View decorators for the limits counted in Redis. Place account limits under `require_token`."""
 
-from flask import current_app
+from flask import current_app, request
 from flask_login import current_user
 
 from aisleway.extensions import limiter
+
+
+@limiter.request_filter
+def is_exempt_request() -> bool:
+    """Reads are never limited, so that browsing needs no Redis."""
+    return request.method == "GET"
 
 
 def get_account_key() -> str:

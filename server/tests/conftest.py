@@ -48,7 +48,8 @@ def app(smtp_sink, config_overrides):
         db.session.commit()
     yield app
     with app.app_context():
-        db.engine.dispose()
+        for engine in db.engines.values():
+            engine.dispose()
 
 
 @pytest.fixture

@@ -21,10 +21,11 @@ def database_proxy():
 
 
 @pytest.fixture
-def config_overrides(database_proxy):
+def config_overrides(database_proxy, monkeypatch):
     url = make_url(os.environ["DATABASE_URL"]).difference_update_query(["host", "port"])
     proxy_url = url.set(host=LOOPBACK_HOST, port=database_proxy.port)
-    return WITHOUT_REDIS | {"SQLALCHEMY_DATABASE_URI": proxy_url}
+    monkeypatch.setenv("DATABASE_URL", proxy_url.render_as_string(hide_password=False))
+    return WITHOUT_REDIS
 
 
 def test_health_is_ok_when_the_database_answers(client):

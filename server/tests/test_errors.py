@@ -82,7 +82,7 @@ def test_wrong_content_type_is_415(client, content_type):
     assert get_error(response) == (415, "unsupportedMediaType")
 
 
-@pytest.mark.parametrize("path", ["/", "/dev/inbox?email=a@example.com"])
+@pytest.mark.parametrize("path", ["/", "/account//layouts", "/dev/inbox?email=a@example.com"])
 def test_unknown_path_is_404(client, path):
     assert get_error(client.get(path)) == (404, "notFound")
 

@@ -11,7 +11,9 @@ from schemathesis.specs.openapi.checks import (
 from dev.app import RELAXED_IP_LIMITS, WITHOUT_REDIS
 from dev.client import LAYOUT_BODY
 from dev.environment import SERVER_DIRECTORY
+from tests.support import EMAIL
 
+VALID_VALUES = {"layoutJson": LAYOUT_BODY["layoutJson"], "email": EMAIL}
 CHECKS = [
     not_a_server_error,
     status_code_conformance,
@@ -31,13 +33,13 @@ def config_overrides():
 
 
 def substitute_valid_values(case, record_id):
-    """Give a positive `case` the two values that random generation never gets right."""
+    """Give a positive `case` the values that random generation rarely gets right."""
     if case.meta.generation.mode.is_negative:
         return
     if "recordId" in case.path_parameters:
         case.path_parameters["recordId"] = record_id
-    if isinstance(case.body, dict) and "layoutJson" in case.body:
-        case.body["layoutJson"] = LAYOUT_BODY["layoutJson"]
+    if isinstance(case.body, dict):
+        case.body |= {key: value for key, value in VALID_VALUES.items() if key in case.body}
 
 
 @schema.parametrize()

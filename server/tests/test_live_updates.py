@@ -8,6 +8,12 @@ from dev.client import LONDON, TIMEOUT_SECONDS, WORLD, connect_socket
 from tests.support import create_image, receive_change
 
 FIJI = {"minLat": -20, "minLon": 177, "maxLat": -15, "maxLon": -178}
+HANDSHAKE_HEADERS = {
+    "Connection": "Upgrade",
+    "Upgrade": "websocket",
+    "Sec-WebSocket-Version": "13",
+    "Sec-WebSocket-Key": "dGhlIHNhbXBsZSBub25jZQ==",
+}
 
 
 @pytest.fixture
@@ -96,7 +102,14 @@ def test_socket_accepts_the_origin_header_of_a_phone(base_url, origin):
 
 
 def test_long_polling_is_refused(client):
-    assert client.get("/socket.io/?EIO=4&transport=polling").status_code == 400
+    assert client.get("/socket.io/?EIO=4&transport=polling").status_code == 404
+
+
+@pytest.mark.parametrize("missing_header", HANDSHAKE_HEADERS)
+def test_incomplete_handshake_is_refused(client, missing_header):
+    headers = {name: value for name, value in HANDSHAKE_HEADERS.items() if name != missing_header}
+
+    assert client.get("/socket.io/?EIO=4&transport=websocket", headers=headers).status_code == 404
 
 
 def generate_sorted_triples(limit):

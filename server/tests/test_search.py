@@ -96,6 +96,12 @@ def test_min_lon_above_max_lon_crosses_the_antimeridian(client, insert_positions
     assert positions == [(1, -180), (1, -176), (1, 179), (1, 180)]
 
 
+def test_edge_beyond_the_antimeridian_is_exact(client, insert_positions):
+    insert_positions([(1, -0.1), (1, -0.0999999)])
+
+    assert get_positions(client.search_layouts(PACIFIC | {"maxLon": -0.1})) == [(1, -0.1)]
+
+
 @pytest.mark.parametrize(("min_lon", "max_lon"), [(180, 180), (180, -180)])
 def test_box_without_area_finds_the_layouts_on_it(client, insert_positions, min_lon, max_lon):
     insert_positions([(1, 180)] * 60)

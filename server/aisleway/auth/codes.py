@@ -80,7 +80,7 @@ def generate_code(code_id: UUID) -> str | None:
 
 
 def consume_code(email_hash: bytes, digits: str) -> None:
-    """Mark the newest code as used if it matches `digits`. The caller commits a success."""
+    """Mark the newest code as used if it matches `digits`. The caller then commits."""
     recent_codes = lock_recent_codes(email_hash)
     check_daily_attempt_limit(recent_codes)
     code = next((code for code in recent_codes if code.code_hash), None)

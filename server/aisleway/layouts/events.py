@@ -1,12 +1,14 @@
 """Live updates over Socket.IO. docs/server.md describes the protocol."""
 
-from collections.abc import Set
+from collections.abc import Iterable, Set
 from typing import Any
+from wsgiref.types import StartResponse, WSGIEnvironment
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO, join_room, leave_room, rooms
 from marshmallow import ValidationError
 from socketio import RedisManager
+from werkzeug.http import parse_set_header
 
 from aisleway.config import REDIS_TIMEOUTS
 from aisleway.layouts.bounds import Bounds
@@ -18,6 +20,7 @@ MAX_CLIENT_MESSAGE_BYTES = 4096
 
 
 def init_socketio(app: Flask) -> None:
+    flask_wsgi_app = app.wsgi_app
     queue_url = app.config["SOCKETIO_MESSAGE_QUEUE"]
     socketio = SocketIO(
         app,
@@ -33,6 +36,25 @@ def init_socketio(app: Flask) -> None:
         max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
     )
     socketio.on_event("watchArea", watch_area)
+    socketio_wsgi_app = app.wsgi_app
+
+    # Engine.IO answers an incomplete handshake with a 500, so Flask gets it and answers 404.
+    def dispatch_request(
+        environ: WSGIEnvironment, start_response: StartResponse
+    ) -> Iterable[bytes]:
+        wsgi_app = socketio_wsgi_app if is_websocket_handshake(environ) else flask_wsgi_app
+        return wsgi_app(environ, start_response)
+
+    app.wsgi_app = dispatch_request  # type: ignore[method-assign]
+
+
+def is_websocket_handshake(environ: WSGIEnvironment) -> bool:
+    return (
+        "HTTP_SEC_WEBSOCKET_KEY" in environ
+        and environ.get("HTTP_SEC_WEBSOCKET_VERSION") == "13"
+        and environ.get("HTTP_UPGRADE", "").lower() == "websocket"
+        and "upgrade" in parse_set_header(environ.get("HTTP_CONNECTION"))
+    )
 
 
 def watch_area(payload: Any = None, *_extra_arguments: Any) -> bool:

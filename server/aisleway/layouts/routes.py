@@ -32,8 +32,7 @@ def search_layouts(field_set: str, **edges: float) -> Response:
     """
     bounds = Bounds(**edges)
     if field_set == "pin":
-        result = search.search_pins(bounds)
-        return jsonify(layouts=result.layouts, hasMore=result.has_more)
+        return Response(search.search_pins_as_json(bounds), mimetype="application/json")
     return jsonify(search_result_schema.dump(search.search_layouts(bounds)))
 
 

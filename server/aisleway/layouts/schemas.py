@@ -19,7 +19,7 @@ class Degrees(fields.Float):
         super().__init__(required=True, validate=validate.Range(-limit, limit))
 
     def _deserialize(self, *args: Any, **kwargs: Any) -> float:
-        # 1e-7 degrees is about 1 cm. Subnormal values underflow PostgreSQL's geometric operators.
+        # 1e-7 degrees is about 1 cm. The search's margin relies on this precision.
         return round(super()._deserialize(*args, **kwargs), 7)
 
 

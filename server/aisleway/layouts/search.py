@@ -1,9 +1,10 @@
 """The bounds search. Its cost depends on the result size, not on how many layouts match."""
 
+import json
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar
 
-from sqlalchemy import Connection, select, text
+from sqlalchemy import select, text
+from sqlalchemy.exc import DBAPIError
 
 from aisleway.extensions import db
 from aisleway.layouts.bounds import Bounds
@@ -12,94 +13,91 @@ from aisleway.layouts.models import CommunityLayout
 MAX_RESULT_COUNT = 50
 GRID_SIDE = 7
 
-# The keys of LayoutPinSchema. Pins skip the ORM and marshmallow, which cost more than the query.
-PIN_COLUMNS = """
-    record_id::text AS "recordId", store_name AS "storeName", area_name AS "areaName",
-    lat, lon, author_id::text AS "authorId"
-"""
-SEARCH_BOX = "box(point(:min_lon, :min_lat), point(:max_lon, :max_lat))"
+# Below the 1e-7 precision of coordinates and above floating-point error, so edges stay included.
+MARGIN_DEGREES = 1e-9
 
-# Ordering by <-> is a nearest-neighbor scan of the GiST index, which stops at LIMIT.
-NEAREST_TO_CENTER_QUERY = text(f"""
-    SELECT {PIN_COLUMNS} FROM community_layouts
-    WHERE NOT is_hidden AND point(lon, lat) <@ {SEARCH_BOX}
-    ORDER BY point(lon, lat) <-> center({SEARCH_BOX})
-    LIMIT {MAX_RESULT_COUNT + 1}
+
+def build_pin_select(box: str) -> str:
+    """Return SQL for the visible pins in `box`, whose longitudes continue past 180.
+
+    The column names are the keys of LayoutPinSchema.
+    """
+    visible_pins = """
+        SELECT record_id AS "recordId", store_name AS "storeName", area_name AS "areaName",
+            lat, lon, author_id AS "authorId"
+        FROM community_layouts WHERE NOT is_hidden
+    """
+    return f"""
+        {visible_pins} AND point(lon, lat) <@ {box}
+        UNION ALL
+        {visible_pins} AND :crosses_antimeridian AND point(lon, lat) <@ ({box} - point(360, 0))
+    """
+
+
+# Each LIMIT stops a scan of the GiST index. PostgreSQL also builds the response body, because
+# creating and serializing 50 rows in Python costs more than finding them.
+PIN_QUERY = text(f"""
+    WITH first_matches AS (
+        SELECT pin.*
+        FROM box(point(:west, :south), point(:west + :width, :south + :height)) AS bounds,
+            LATERAL ({build_pin_select("bounds")} LIMIT {MAX_RESULT_COUNT + 1}) AS pin
+    ), overflow AS (
+        SELECT count(*) > {MAX_RESULT_COUNT} AS has_more FROM first_matches
+    ), grid AS (
+        SELECT box(
+            point(:west + :width * x / {GRID_SIDE}, :south + :height * y / {GRID_SIDE}),
+            point(:west + :width * (x + 1) / {GRID_SIDE}, :south + :height * (y + 1) / {GRID_SIDE})
+        ) AS cell
+        FROM generate_series(0, {GRID_SIDE - 1}) AS x, generate_series(0, {GRID_SIDE - 1}) AS y
+    ), one_per_cell AS (
+        SELECT DISTINCT ON ("recordId") pin.*
+        FROM grid, LATERAL ({build_pin_select("cell")} LIMIT 1) AS pin
+        WHERE (SELECT has_more FROM overflow)
+    ), remainder AS (
+        SELECT * FROM first_matches
+        WHERE "recordId" NOT IN (SELECT "recordId" FROM one_per_cell)
+        LIMIT {MAX_RESULT_COUNT} - (SELECT count(*) FROM one_per_cell)
+    )
+    SELECT json_build_object(
+        'layouts', coalesce(json_agg(pin), '[]'),
+        'hasMore', (SELECT has_more FROM overflow)
+    )::text
+    FROM (SELECT * FROM one_per_cell UNION ALL SELECT * FROM remainder) AS pin
 """)
-
-NEAREST_PER_CELL_QUERY = text(f"""
-    SELECT pin.*
-    FROM generate_series(0, :column_count - 1) AS x, generate_series(0, {GRID_SIDE - 1}) AS y,
-    LATERAL box(
-        point(:min_lon + x * :cell_width, :min_lat + y * :cell_height),
-        point(:min_lon + (x + 1) * :cell_width, :min_lat + (y + 1) * :cell_height)
-    ) AS cell,
-    LATERAL (
-        SELECT {PIN_COLUMNS} FROM community_layouts
-        WHERE NOT is_hidden AND point(lon, lat) <@ cell AND point(lon, lat) <@ {SEARCH_BOX}
-        ORDER BY point(lon, lat) <-> center(cell)
-        LIMIT 1
-    ) AS pin
-""")
-
-Pin = dict[str, Any]
-Record = TypeVar("Record")
 
 
 @dataclass(frozen=True)
-class SearchResult(Generic[Record]):
-    layouts: list[Record]
+class SearchResult:
+    layouts: list[CommunityLayout]
     has_more: bool
 
 
-def find_central_pins(connection: Connection, bounds: Bounds) -> list[Pin]:
-    """Return every pin in `bounds`, or more than MAX_RESULT_COUNT of them."""
-    return [
-        dict(row)
-        for box in bounds.split_at_antimeridian()
-        for row in connection.execute(NEAREST_TO_CENTER_QUERY, vars(box)).mappings()
-    ]
+def execute_pin_query(bounds: Bounds) -> str:
+    parameters = {
+        "west": bounds.min_lon - MARGIN_DEGREES,
+        "south": bounds.min_lat - MARGIN_DEGREES,
+        "width": bounds.width + 2 * MARGIN_DEGREES,
+        "height": bounds.height + 2 * MARGIN_DEGREES,
+        "crosses_antimeridian": bounds.crosses_antimeridian,
+    }
+    with db.engines["search"].connect() as connection:
+        return str(connection.scalar(PIN_QUERY, parameters))
 
 
-def find_spread_pins(connection: Connection, bounds: Bounds) -> list[Pin]:
-    """Return one pin from each occupied cell of a GRID_SIDE by GRID_SIDE grid over `bounds`."""
-    pins: list[Pin] = []
-    for box, column_count in allocate_grid_columns(bounds):
-        parameters = {
-            **vars(box),
-            "column_count": column_count,
-            "cell_width": box.width / column_count,
-            "cell_height": box.height / GRID_SIDE,
-        }
-        pins += map(dict, connection.execute(NEAREST_PER_CELL_QUERY, parameters).mappings())
-    return pins
+def search_pins_as_json(bounds: Bounds) -> str:
+    """Return the JSON text of a PinSearchResultSchema."""
+    try:
+        return execute_pin_query(bounds)
+    except DBAPIError as error:
+        if not error.connection_invalidated:
+            raise
+        return execute_pin_query(bounds)
 
 
-def allocate_grid_columns(bounds: Bounds) -> list[tuple[Bounds, int]]:
-    """Divide the columns between the sides of the antimeridian by width, at least one each."""
-    if not bounds.crosses_antimeridian:
-        return [(bounds, GRID_SIDE)]
-    left_box, right_box = bounds.split_at_antimeridian()
-    left_share = left_box.width / bounds.width if bounds.width else 0
-    left_count = min(max(round(GRID_SIDE * left_share), 1), GRID_SIDE - 1)
-    return [(left_box, left_count), (right_box, GRID_SIDE - left_count)]
-
-
-def search_pins(bounds: Bounds) -> SearchResult[Pin]:
-    # A transaction would end in ROLLBACK, on which psycopg discards its prepared statements.
-    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
-        central_pins = find_central_pins(connection, bounds)
-        if len(central_pins) <= MAX_RESULT_COUNT:
-            return SearchResult(central_pins, has_more=False)
-        spread_pins = find_spread_pins(connection, bounds)
-    unique_pins = {pin["recordId"]: pin for pin in spread_pins + central_pins}
-    return SearchResult(list(unique_pins.values())[:MAX_RESULT_COUNT], has_more=True)
-
-
-def search_layouts(bounds: Bounds) -> SearchResult[CommunityLayout]:
-    pin_result = search_pins(bounds)
-    record_ids = [pin["recordId"] for pin in pin_result.layouts]
+def search_layouts(bounds: Bounds) -> SearchResult:
+    pin_result = json.loads(search_pins_as_json(bounds))
+    record_ids = [pin["recordId"] for pin in pin_result["layouts"]]
     layouts = db.session.scalars(
         select(CommunityLayout).where(CommunityLayout.record_id.in_(record_ids))
     )
-    return SearchResult(list(layouts), pin_result.has_more)
+    return SearchResult(list(layouts), pin_result["hasMore"])
