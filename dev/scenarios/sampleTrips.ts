@@ -29,7 +29,7 @@ export function createTrip(
 /** Returns about two trips a week, newest first, of `meanItemCount` items. */
 export function createSampleTrips(
   tripCount: number,
-  meanItemCount: number = 15,
+  meanItemCount: number = 13,
 ): Trip[] {
   const getRandom = createSeededRandom(2027);
   const items = createSampleItems(meanItemCount * 2);

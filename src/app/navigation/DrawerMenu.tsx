@@ -72,7 +72,7 @@ export function DrawerMenu({
               key={name}
               role="link"
               aria-label={name}
-              accessibilityState={{selected: isCurrent}}
+              accessibilityHint={isCurrent ? 'Current screen' : undefined}
               onPress={() => navigation.navigate(name)}
               style={[styles.row, isCurrent && styles.currentRow]}>
               <Icon

@@ -63,8 +63,8 @@ describe('findPrefixMatches', () => {
     },
   );
 
-  it('finds any name by its own text', () => {
-    fc.assert(
+  it('finds any name by its own text', async () => {
+    await fc.assert(
       fc.property(fc.string({unit: 'grapheme'}), suffix => {
         const name = `a${suffix}`;
 

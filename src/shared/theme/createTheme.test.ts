@@ -28,8 +28,8 @@ function findUnreadablePairs({colors}) {
 
 it.each(['light', 'dark'])(
   'keeps text at 4.5:1 for any accent color in the %s scheme',
-  colorScheme => {
-    fc.assert(
+  async colorScheme => {
+    await fc.assert(
       fc.property(fc.noBias(hexColor), accentColor => {
         expect(
           findUnreadablePairs(createTheme(colorScheme, accentColor)),

@@ -112,8 +112,8 @@ it('infers each classification term as its own category', () => {
   expect(misclassifiedPhrases).toEqual([]);
 });
 
-it('returns a category for any text', () => {
-  fc.assert(
+it('returns a category for any text', async () => {
+  await fc.assert(
     fc.property(fc.string({unit: 'binary', maxLength: 400}), name => {
       expect(CATEGORY_IDS).toContain(inferCategoryId(name));
     }),

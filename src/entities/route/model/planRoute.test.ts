@@ -73,20 +73,20 @@ const validStore = fc
   .filter(store => validateStore(store).length === 0);
 
 function assertForValidStores(assertion) {
-  fc.assert(fc.property(validStore, assertion), PROPERTY_OPTIONS);
+  return fc.assert(fc.property(validStore, assertion), PROPERTY_OPTIONS);
 }
 
 describe.each(ROUTE_STRATEGIES)('%s in any valid store', strategy => {
-  it('visits each aisle once', () => {
-    assertForValidStores(store => {
+  it('visits each aisle once', async () => {
+    await assertForValidStores(store => {
       expect(planAllAisles(store, strategy).aisleIds.sort()).toEqual(
         store.aisles.map(aisle => aisle.id).sort(),
       );
     });
   });
 
-  it('never crosses a shelf', () => {
-    assertForValidStores(store => {
+  it('never crosses a shelf', async () => {
+    await assertForValidStores(store => {
       const shelfCells = planAllAisles(store, strategy).path.filter(cell =>
         store.aisles.some(aisle =>
           doRectsOverlap(aisle.rect, {...cell, w: 1, h: 1}),
@@ -96,8 +96,8 @@ describe.each(ROUTE_STRATEGIES)('%s in any valid store', strategy => {
     });
   });
 
-  it('moves one cell a step', () => {
-    assertForValidStores(store => {
+  it('moves one cell a step', async () => {
+    await assertForValidStores(store => {
       const {path} = planAllAisles(store, strategy);
       const jumps = path
         .slice(1)
@@ -111,8 +111,8 @@ describe.each(ROUTE_STRATEGIES)('%s in any valid store', strategy => {
     });
   });
 
-  it('is deterministic', () => {
-    assertForValidStores(store => {
+  it('is deterministic', async () => {
+    await assertForValidStores(store => {
       expect(planAllAisles(store, strategy)).toEqual(
         planAllAisles(store, strategy),
       );
@@ -120,16 +120,16 @@ describe.each(ROUTE_STRATEGIES)('%s in any valid store', strategy => {
   });
 });
 
-it('never walks further with shortest than with aisleOrder', () => {
-  assertForValidStores(store => {
+it('never walks further with shortest than with aisleOrder', async () => {
+  await assertForValidStores(store => {
     expect(planAllAisles(store, 'shortest').path.length).toBeLessThanOrEqual(
       planAllAisles(store, 'aisleOrder').path.length,
     );
   });
 });
 
-it('keeps every cold aisle last with coldLast', () => {
-  assertForValidStores(store => {
+it('keeps every cold aisle last with coldLast', async () => {
+  await assertForValidStores(store => {
     const coldFlags = planAllAisles(store, 'coldLast').aisleIds.map(
       id => store.aisles.find(aisle => aisle.id === id).cold,
     );

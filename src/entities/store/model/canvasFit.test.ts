@@ -33,8 +33,8 @@ function getControlsRect({viewportSize}, buttonCount) {
   return {x: viewportSize.width - w, y: viewportSize.height - h, w, h};
 }
 
-it('shows the whole store at zoom 1', () => {
-  fc.assert(
+it('shows the whole store at zoom 1', async () => {
+  await fc.assert(
     fc.property(fitArbitrary, fit => {
       expect(isRectWithin(getMapRect(fit), fit.viewportSize)).toBe(true);
     }),
@@ -42,8 +42,8 @@ it('shows the whole store at zoom 1', () => {
   );
 });
 
-it('keeps the store clear of the zoom button at zoom 1', () => {
-  fc.assert(
+it('keeps the store clear of the zoom button at zoom 1', async () => {
+  await fc.assert(
     fc.property(fitArbitrary, fit => {
       expect(doRectsOverlap(getMapRect(fit), getControlsRect(fit, 1))).toBe(
         false,
@@ -53,8 +53,8 @@ it('keeps the store clear of the zoom button at zoom 1', () => {
   );
 });
 
-it('lets a zoomed store pan out from under both zoom buttons', () => {
-  fc.assert(
+it('lets a zoomed store pan out from under both zoom buttons', async () => {
+  await fc.assert(
     fc.property(fitArbitrary, zoomArbitrary, (fit, zoom) => {
       const offset = clampOffset({x: -Infinity, y: -Infinity}, zoom, fit);
 
@@ -66,8 +66,8 @@ it('lets a zoomed store pan out from under both zoom buttons', () => {
   );
 });
 
-it('lets a zoomed store pan its top left corner into view', () => {
-  fc.assert(
+it('lets a zoomed store pan its top left corner into view', async () => {
+  await fc.assert(
     fc.property(fitArbitrary, zoomArbitrary, (fit, zoom) => {
       const offset = clampOffset({x: Infinity, y: Infinity}, zoom, fit);
 

@@ -47,13 +47,13 @@ describe('getVisibleBounds', () => {
     });
   });
 
-  it('contains every point that is on screen', () => {
+  it('contains every point that is on screen', async () => {
     const offsetArbitrary = fc.record({
       x: createRange(-194, 194),
       y: createRange(-299, 299),
     });
 
-    fc.assert(
+    await fc.assert(
       fc.property(regionArbitrary, offsetArbitrary, (region, offset) => {
         const point = getRegion(panCamera(getCamera(region, SIZE), offset));
 
@@ -65,8 +65,8 @@ describe('getVisibleBounds', () => {
     );
   });
 
-  it('stays within the ranges that the server accepts', () => {
-    fc.assert(
+  it('stays within the ranges that the server accepts', async () => {
+    await fc.assert(
       fc.property(regionArbitrary, region => {
         const {minLat, minLon, maxLat, maxLon} = getVisibleBounds(region, SIZE);
 

@@ -54,7 +54,7 @@ it('accepts an editor draft that does not pass validation', async () => {
 it('rejects a file truncated at any length', async () => {
   const text = await createBackupText();
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.nat(text.length - 1), length => {
       expect(() => parseBackup(text.slice(0, length))).toThrow(BackupError);
     }),

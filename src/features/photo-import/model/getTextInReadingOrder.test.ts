@@ -90,7 +90,7 @@ it('joins a column of prices to the names before it', () => {
   expect(readPage(page)).toEqual(['Bread $2.49', 'Milk $1.10']);
 });
 
-it('keeps every word of any layout', () => {
+it('keeps every word of any layout', async () => {
   const coordinate = fc.nat(300);
   const line = fc.record({
     text: fc.constantFrom('milk', 'eggs', '2', '$1.10'),
@@ -102,7 +102,7 @@ it('keeps every word of any layout', () => {
     }),
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(line, {minLength: 1, maxLength: 30}), lines => {
       const words = getTextInReadingOrder(lines).split(/\s/);
 

@@ -12,10 +12,10 @@ function getItems(groups) {
   return groups.flatMap(group => group.items);
 }
 
-it('keeps every item, in order', () => {
+it('keeps every item, in order', async () => {
   const groupSizes = fc.array(fc.integer({min: 1, max: 15}), {maxLength: 10});
 
-  fc.assert(
+  await fc.assert(
     fc.property(groupSizes.map(createList), list => {
       const {columns} = layOutListImage(list);
 

@@ -19,6 +19,8 @@ import type {SharedList} from './SharedList';
 import {useSharedList} from './useSharedList';
 
 const FULL_SIZE_PIXELS_PER_DP = 3;
+/** A view cannot be captured while the Paywall is still closing over it. */
+const PAYWALL_TRANSITION_MS = 700;
 
 type ExportFormat = 'text' | 'image' | 'PDF';
 
@@ -91,12 +93,6 @@ export function useShareScreen({
     mutationFn: (format: ExportFormat) => exporters[format](),
   });
 
-  // The export does not resume after a purchase, because a view cannot be
-  // captured while the Paywall is still closing over it.
-  function openPaywall(): void {
-    runWithPro('export');
-  }
-
   return {
     route,
     list,
@@ -110,7 +106,9 @@ export function useShareScreen({
     failedFormat: isError ? variables : undefined,
     shareList(format) {
       if (format === 'PDF' && !hasProExport) {
-        openPaywall();
+        runWithPro('export', () =>
+          setTimeout(() => mutate(format), PAYWALL_TRANSITION_MS),
+        );
       } else {
         mutate(format);
       }
@@ -124,6 +122,6 @@ export function useShareScreen({
       }
     },
     closeReminderSheet: () => setReminderSheetContent(undefined),
-    openPaywall,
+    openPaywall: () => runWithPro('export'),
   };
 }

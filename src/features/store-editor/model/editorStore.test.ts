@@ -90,7 +90,7 @@ function applyEdits(edits) {
 }
 
 function checkAfterEdits(assertResult) {
-  fc.assert(
+  await fc.assert(
     fc.property(editsArbitrary, edits => assertResult(applyEdits(edits))),
     OPTIONS,
   );

@@ -26,7 +26,7 @@ const NAME_WIDTH_LIMITS = [150, 80, 48];
 const SEARCH_STEP = 6;
 const EDGE_INSET = 2;
 /** How far outside its shelf a chip's center may be. */
-const OVERHANG = 8;
+const OVERHANG = {x: 11, y: 8};
 const SEARCH_MARGIN = NAME_WIDTH_LIMITS[0];
 
 export interface ChipLayout {
@@ -59,13 +59,13 @@ function listCandidateRects({shelf, mapSize}: ChipArea, text: string): Rect[] {
   const right = shelf.x + shelf.w;
   const bottom = shelf.y + shelf.h;
   const innerXs = listSteps(shelf.x + insetX, shelf.w - 2 * insetX);
-  const edgeXs = [right, shelf.x, right + OVERHANG, shelf.x - OVERHANG];
+  const edgeXs = [right, shelf.x, right + OVERHANG.x, shelf.x - OVERHANG.x];
   const ys = [
     ...listSteps(shelf.y + insetY, shelf.h - 2 * insetY),
-    bottom - OVERHANG,
+    bottom - OVERHANG.y,
     bottom,
-    bottom + OVERHANG,
-    shelf.y - OVERHANG,
+    bottom + OVERHANG.y,
+    shelf.y - OVERHANG.y,
   ];
   return [innerXs, edgeXs].flatMap(xs =>
     ys.flatMap(y => xs.map(x => centerRectWithin({x, y}, size, mapSize))),
