@@ -6,6 +6,8 @@ module.exports = {
       'transform-inline-environment-variables',
       {include: ['AISLEWAY_API_URL', 'AISLEWAY_SUPPORT_EMAIL']},
     ],
+    // htmlparser2 uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
 };

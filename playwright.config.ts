@@ -5,10 +5,11 @@ import which from 'which';
 
 const PREVIEW_PORT = process.env.TEST_PREVIEW_PORT ?? '5174';
 const API_PORT = process.env.TEST_API_PORT ?? '5051';
-const PHONE_SIZES = [
-  {width: 390, height: 844},
-  {width: 320, height: 568},
-  {width: 430, height: 932},
+const PHONES = [
+  {name: '390', viewport: {width: 390, height: 844}, fontScale: 1},
+  {name: '320', viewport: {width: 320, height: 568}, fontScale: 1},
+  {name: '430', viewport: {width: 430, height: 932}, fontScale: 1},
+  {name: 'large-text', viewport: {width: 390, height: 844}, fontScale: 2},
 ];
 
 for (const settingsPath of ['server/.env', 'server/.env.example'].filter(
@@ -25,7 +26,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${PREVIEW_PORT}`,
-    viewport: PHONE_SIZES[0],
+    viewport: PHONES[0].viewport,
     hasTouch: true,
     isMobile: true,
     actionTimeout: 20_000,
@@ -36,8 +37,10 @@ export default defineConfig({
   },
   projects: [
     {name: 'e2e', testMatch: '*.spec.ts'},
-    ...PHONE_SIZES.map(viewport => ({
-      name: `screenshots-${viewport.width}`,
+    {name: 'benchmark', testMatch: 'screens.benchmark.ts', timeout: 900_000},
+    ...PHONES.map(({name, viewport, fontScale}) => ({
+      name: `screenshots-${name}`,
+      metadata: {fontScale},
       testMatch: 'screenshots.ts',
       use: {viewport, deviceScaleFactor: 2},
     })),

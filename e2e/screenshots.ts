@@ -2,10 +2,12 @@ import {expect, test} from '@playwright/test';
 
 import {SCENARIOS} from '@dev/scenarios/scenarios';
 
+import {emulateFontScale} from './support/fontScale';
 import {openScenario} from './support/scenario';
 
 for (const name of Object.keys(SCENARIOS)) {
-  test(`captures ${name}`, async ({page, viewport}) => {
+  test(`captures ${name}`, async ({page}, {project}) => {
+    await emulateFontScale(page, project.metadata.fontScale);
     await openScenario(page, name);
 
     for (const colorScheme of ['light', 'dark'] as const) {
@@ -19,7 +21,7 @@ for (const name of Object.keys(SCENARIOS)) {
           ),
       );
       await page.screenshot({
-        path: `screenshots/${viewport!.width}/${name}-${colorScheme}.png`,
+        path: `screenshots/${project.name.replace('screenshots-', '')}/${name}-${colorScheme}.png`,
       });
     }
 

@@ -85,7 +85,7 @@ test('dismissing the edit sheet with an invalid name reopens it with the text', 
   await openScenario(page, 'list-edit-item');
   await getControl(page, 'Name').fill('x'.repeat(61));
 
-  await page.touchscreen.tap(200, 150);
+  await page.touchscreen.tap(200, 28);
   await expect(page.getByRole('dialog')).not.toBeInViewport({ratio: 1});
 
   await expect(page.getByRole('dialog')).toBeInViewport({ratio: 1});

@@ -4,6 +4,7 @@ import {IMPORT_SCENARIOS} from './importScenarios';
 import type {Scenario} from './Scenario';
 import {SETTINGS_SCENARIOS} from './settingsScenarios';
 import {SHARE_SCENARIOS} from './shareScenarios';
+import {SIZE_SCENARIOS} from './sizeScenarios';
 import {STORE_SCENARIOS} from './storeScenarios';
 import {TRIP_SCENARIOS} from './tripScenarios';
 
@@ -16,4 +17,5 @@ export const SCENARIOS: Record<string, () => Scenario> = {
   ...HISTORY_SCENARIOS,
   ...SHARE_SCENARIOS,
   ...SETTINGS_SCENARIOS,
+  ...SIZE_SCENARIOS,
 };

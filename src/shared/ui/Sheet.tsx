@@ -129,7 +129,7 @@ function PresentedSheet({
   );
 }
 
-function SheetHandle(): ReactElement {
+export function SheetHandle(): ReactElement {
   const styles = useStyles();
   return <View style={styles.handle} />;
 }

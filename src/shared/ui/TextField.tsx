@@ -15,6 +15,7 @@ import {useTheme} from '@/shared/theme/ThemeProvider';
 import {fonts, radii, spacing, typography} from '@/shared/theme/tokens';
 
 import {AppText} from './AppText';
+import {FieldError} from './FieldError';
 import {Icon} from './Icon';
 import {IsInSheetContext} from './Sheet';
 
@@ -54,7 +55,7 @@ export function TextField({
           aria-hidden
           variant="label"
           color="secondaryText"
-          style={styles.supportingText}>
+          style={styles.label}>
           {label}
         </AppText>
       )}
@@ -88,23 +89,14 @@ export function TextField({
         />
         {trailing}
       </View>
-      {!!error && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="danger"
-          style={styles.supportingText}>
-          {error}
-        </AppText>
-      )}
+      <FieldError message={error} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   field: {gap: spacing.xs},
-  supportingText: {paddingHorizontal: spacing.xs},
+  label: {paddingHorizontal: spacing.xs},
   frame: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,5 @@
 import {decodeHTML} from 'entities/decode';
+import {Parser} from 'htmlparser2';
 import {jsonrepair} from 'jsonrepair';
 
 import {normalizeText} from '@/shared/lib/text';
@@ -13,12 +14,11 @@ type JsonObject = Record<string, unknown>;
 
 /** Keeps deeply nested JSON from overflowing the call stack. */
 const MAX_JSON_DEPTH = 30;
-// Comments match too, so that a commented-out script is skipped.
+// Tokenizing the rest of a large page would block the JavaScript thread for seconds.
 const SCRIPT_OR_COMMENT =
-  /<script(\s(?:"[^"]*"|'[^']*'|[^"'<>]){0,500})?>(?:(.*?)<\/script\s*>|.*)|<!--.*?(?:-->|$)/gis;
+  /<script[\s>].*?(?:<\/script\s*>|$)|<!--.*?(?:-->|$)/gis;
 const RECIPE_TYPE = /(?:^|[/:])recipe$/i;
-const LINE_BREAKING_TAG = /<\/?(?:br|div|li|p)\b[^<>]*>/gi;
-const TAG = /<\/?[a-z][^<>]*>/gi;
+const LINE_BREAKING_TAGS = new Set(['br', 'div', 'li', 'p']);
 
 function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === 'object' && value !== null;
@@ -40,10 +40,18 @@ function parseLenientJson(text: string): unknown {
 
 /** Removes tags, and decodes entities that were encoded up to twice. */
 function convertHtmlToLines(html: string): string[] {
-  const text = decodeHTML(html)
-    .replace(LINE_BREAKING_TAG, '\n')
-    .replace(TAG, '');
-  return decodeHTML(text).split('\n').map(normalizeText).filter(Boolean);
+  let text = '';
+  const breakLine = (tagName: string): void => {
+    text += LINE_BREAKING_TAGS.has(tagName) ? '\n' : '';
+  };
+  new Parser({
+    onopentagname: breakLine,
+    onclosetag: breakLine,
+    ontext(chunk) {
+      text += chunk;
+    },
+  }).end(decodeHTML(html));
+  return text.split('\n').map(normalizeText).filter(Boolean);
 }
 
 /** A line break wraps one entry, unless several lines start with an amount. */
@@ -103,9 +111,26 @@ function findRecipe(value: unknown, depth: number = 0): ExtractedRecipe | null {
 
 /** Returns the first schema.org recipe with ingredients in a page's JSON-LD. */
 export function extractRecipe(html: string): ExtractedRecipe | null {
-  for (const [, attributes = '', content] of html.matchAll(SCRIPT_OR_COMMENT)) {
-    const isJsonLd = content && /ld\+json/i.test(decodeHTML(attributes));
-    const recipe = isJsonLd && findRecipe(parseLenientJson(content));
+  let recipe: ExtractedRecipe | null = null;
+  let scriptChunks: string[] | undefined;
+  const parser = new Parser({
+    onopentag(tagName, {type = ''}) {
+      if (tagName === 'script' && /ld\+json/i.test(type)) {
+        scriptChunks = [];
+      }
+    },
+    ontext(chunk) {
+      scriptChunks?.push(chunk);
+    },
+    onclosetag() {
+      if (scriptChunks) {
+        recipe = findRecipe(parseLenientJson(scriptChunks.join('')));
+        scriptChunks = undefined;
+      }
+    },
+  });
+  for (const [fragment] of html.matchAll(SCRIPT_OR_COMMENT)) {
+    parser.write(fragment);
     if (recipe) {
       return recipe;
     }

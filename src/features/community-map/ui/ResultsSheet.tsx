@@ -1,8 +1,4 @@
-import BottomSheet, {
-  BottomSheetFlatList,
-  BottomSheetHandle,
-  type BottomSheetHandleProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, {BottomSheetFlatList} from '@gorhom/bottom-sheet';
 import {useFocusEffect} from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import List from 'lucide-react-native/icons/list';
@@ -17,6 +13,7 @@ import {COMPACT_FONT_SCALE, spacing} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Button} from '@/shared/ui/Button';
 import {IconButton} from '@/shared/ui/IconButton';
+import {SheetHandle} from '@/shared/ui/Sheet';
 import {SolidSheetBackground} from '@/shared/ui/SheetBackground';
 
 import type {CommunityMapModel} from '../model/useCommunityMapScreen';
@@ -91,8 +88,7 @@ export function ResultsSheet({
       snapPoints={[collapsedHeight, '92%']}
       enableDynamicSizing={false}
       animateOnMount={false}
-      handleComponent={DecorativeHandle}
-      handleIndicatorStyle={{backgroundColor: colors.outline}}
+      handleComponent={SheetHandle}
       backgroundComponent={SolidSheetBackground}
       onChange={index => setIsExpanded(index > 0)}>
       <View style={styles.header}>
@@ -149,15 +145,6 @@ export function ResultsSheet({
         }
       />
     </BottomSheet>
-  );
-}
-
-/** Screen readers use the header's button instead. */
-function DecorativeHandle(props: BottomSheetHandleProps): ReactElement {
-  return (
-    <View aria-hidden>
-      <BottomSheetHandle {...props} accessible={false} />
-    </View>
   );
 }
 

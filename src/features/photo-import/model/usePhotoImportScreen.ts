@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 
 import {normalizeText} from '@/shared/lib/text';
-import type {ImportOptions} from '@/shared/navigation/importRoutes';
+import type {ImportOptions} from '@/shared/navigation/routes';
 import {useStackNavigation} from '@/shared/navigation/useStackNavigation';
 import type {ImportServices} from '@/shared/services/ImportServices';
 import type {PhotoRequest} from '@/shared/services/PhotoPicker';

@@ -4,7 +4,7 @@ import {useForm, type Control} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import {object, string, type InferType} from 'yup';
 
-import type {ImportOptions} from '@/shared/navigation/importRoutes';
+import type {ImportOptions} from '@/shared/navigation/routes';
 import {useStackNavigation} from '@/shared/navigation/useStackNavigation';
 import {useServices} from '@/shared/services/Services';
 

@@ -3,7 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {createSampleItems} from '@dev/scenarios/sampleItems';
 import {SPECIAL_NAMES} from '@dev/scenarios/shareScenarios';
 import {WEEKLY_LIST} from '@dev/scenarios/tripScenarios';
-import {pressButton, renderApp} from '@dev/testing/renderApp';
+import {advanceTimers, pressButton, renderApp} from '@dev/testing/renderApp';
 
 async function openShare(scenario = {}) {
   const {sharing, viewCapture, pdfPrinter} = await renderApp({
@@ -99,6 +99,16 @@ describe('the PDF', () => {
     await pressButton('PDF');
 
     expect(screen.getByRole('button', {name: 'Subscribe'})).toBeVisible();
+  });
+
+  it('is printed after the user subscribes', async () => {
+    const {printHtml} = await openShare({isPro: false});
+    await pressButton('PDF');
+
+    await pressButton('Subscribe');
+    await advanceTimers(1000);
+
+    expect(printHtml).toHaveBeenCalledTimes(1);
   });
 
   it('embeds the captured map', async () => {

@@ -90,14 +90,14 @@ function applyEdits(edits) {
 }
 
 function checkAfterEdits(assertResult) {
-  await fc.assert(
+  return fc.assert(
     fc.property(editsArbitrary, edits => assertResult(applyEdits(edits))),
     OPTIONS,
   );
 }
 
-it('restores each earlier draft exactly on undo', () => {
-  checkAfterEdits(({editor, drafts}) => {
+it('restores each earlier draft exactly on undo', async () => {
+  await checkAfterEdits(({editor, drafts}) => {
     for (const expected of drafts.slice(0, -1).reverse()) {
       editor.getState().undoEdit();
 
@@ -106,8 +106,8 @@ it('restores each earlier draft exactly on undo', () => {
   });
 });
 
-it('restores each undone draft exactly on redo', () => {
-  checkAfterEdits(({editor, drafts}) => {
+it('restores each undone draft exactly on redo', async () => {
+  await checkAfterEdits(({editor, drafts}) => {
     drafts.forEach(() => editor.getState().undoEdit());
 
     for (const expected of drafts.slice(1)) {
@@ -118,14 +118,14 @@ it('restores each undone draft exactly on redo', () => {
   });
 });
 
-it('only produces drafts that storage can read back', () => {
-  checkAfterEdits(({drafts}) => {
+it('only produces drafts that storage can read back', async () => {
+  await checkAfterEdits(({drafts}) => {
     expect(storeSchema.isValidSync(drafts.at(-1), {strict: true})).toBe(true);
   });
 });
 
-it('keeps every aisle and endpoint inside the store', () => {
-  checkAfterEdits(({drafts}) => {
+it('keeps every aisle and endpoint inside the store', async () => {
+  await checkAfterEdits(({drafts}) => {
     const outside = drafts.flatMap(draft =>
       getElements(draft).filter(({rect}) => !isRectWithin(rect, draft)),
     );

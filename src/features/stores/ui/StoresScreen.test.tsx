@@ -161,8 +161,8 @@ describe('Rename', () => {
   });
 
   it.each([
-    ['Enter a name', '  '],
-    ['Keep the name to 60 characters or fewer', 'x'.repeat(61)],
+    ['Enter the store name', '  '],
+    ['Keep the store name to 60 characters or fewer', 'x'.repeat(61)],
   ])('says "%s"', async (message, name) => {
     await renderApp(STORES);
 

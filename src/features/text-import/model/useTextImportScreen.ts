@@ -6,7 +6,7 @@ import {object, string, type InferType} from 'yup';
 
 import {MAX_IMPORT_TEXT_LENGTH} from '@/entities/item/model/parseItemText';
 import {formatCount} from '@/shared/lib/text';
-import type {ImportOptions} from '@/shared/navigation/importRoutes';
+import type {ImportOptions} from '@/shared/navigation/routes';
 import {
   useDiscardGuard,
   type DiscardGuard,

@@ -1,4 +1,0 @@
-export type HistoryRoutes = {
-  TripDetail: {tripId: string};
-  Backup: undefined;
-};

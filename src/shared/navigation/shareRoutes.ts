@@ -1,3 +1,0 @@
-export type ShareRoutes = {
-  Share: undefined;
-};
