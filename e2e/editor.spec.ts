@@ -64,9 +64,9 @@ test('a new user maps 20 aisles and 5 departments within 20 touches, then shops 
     await getControl(page, 'Open menu').tap();
     await getControl(page, 'History').tap();
 
-    await expect(page.getByRole('button', {name: /^Mill Road/})).toContainText(
-      '1 item',
-    );
+    await expect(
+      page.getByRole('button', {name: /\d, Mill Road/}),
+    ).toContainText('1 item');
   });
 });
 

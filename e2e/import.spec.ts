@@ -37,9 +37,7 @@ test('keeps a meal imported from text after a relaunch', async ({page}) => {
   await getControl(page, 'Add').tap();
   await getControl(page, 'Recipe').tap();
 
-  await expect(getControl(page, 'Add Omelette to the list')).toContainText(
-    '2 ingredients',
-  );
+  await expect(getControl(page, 'Add Omelette')).toContainText('2 ingredients');
 });
 
 test('imports a two-column photo in reading order', async ({page}) => {
@@ -84,7 +82,5 @@ test('types a meal without leaving the keyboard', async ({page}) => {
   await page.keyboard.type('3 eggs\nbutter\nchives\n');
   await getControl(page, 'Save').tap();
 
-  await expect(getControl(page, 'Add Omelette to the list')).toContainText(
-    '3 ingredients',
-  );
+  await expect(getControl(page, 'Add Omelette')).toContainText('3 ingredients');
 });

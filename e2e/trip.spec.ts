@@ -33,9 +33,7 @@ test('a new user shops a list and finds the trip in History after a relaunch', a
   await page.reload();
   await getControl(page, 'Open menu').tap();
   await getControl(page, 'History').tap();
-  await expect(page.getByRole('button', {name: /^Aldi/})).toContainText(
-    '4 items',
-  );
+  await expect(page.getByRole('button', {name: /Aldi, 4 items/})).toBeVisible();
 });
 
 test('dragging from a chip checks nothing', async ({page}) => {

@@ -152,7 +152,7 @@ export const IMPORT_SCENARIOS: Record<string, () => Scenario> = {
   'import-link-offline': () => createLinkScenario({connectivity: 'offline'}),
   'meals-empty': () => ({drawerScreen: 'Meals'}),
   meals: () => createMealsScenario(),
-  'meals-added': () => createMealsScenario({press: 'Add Chili to the list'}),
+  'meals-added': () => createMealsScenario({press: 'Add Chili'}),
   'meals-long-names': () => ({
     drawerScreen: 'Meals',
     meals: [

@@ -73,14 +73,14 @@ export const TRIP_SCENARIOS: Record<string, () => Scenario> = {
     ...WEEKLY_LIST,
     steps: [{press: "Today's store: Corner Fresh"}],
   }),
-  'list-edit-item': () => ({...WEEKLY_LIST, steps: [{press: 'Onions, 3'}]}),
+  'list-edit-item': () => ({...WEEKLY_LIST, steps: [{press: 'Onions'}]}),
   'list-item-deleted': () => ({
     ...WEEKLY_LIST,
-    steps: [{press: 'Onions, 3'}, {press: 'Delete'}],
+    steps: [{press: 'Onions'}, {press: 'Delete'}],
   }),
   'list-assign-aisle': () => ({
     ...WEEKLY_LIST,
-    steps: [{longPress: 'Onions, 3'}],
+    steps: [{longPress: 'Onions'}],
   }),
   'trip-map': () => ACTIVE_TRIP,
   'trip-map-builtin': () => ({

@@ -14,6 +14,7 @@ import {
   getScenarioModes,
   type Scenario,
 } from '../scenarios/Scenario';
+import {createLabelPattern} from './createLabelPattern';
 
 const PHONE = {width: 390, height: 844, scale: 3, fontScale: 1};
 
@@ -60,8 +61,16 @@ export async function relaunchApp(
   await renderApp(scenario, services);
 }
 
+/** Finds a control by its whole label, or else by the label's first parts. */
+export function getControl(role: string, name: string | RegExp) {
+  return (
+    screen.queryByRole(role, {name}) ??
+    screen.getByRole(role, {name: createLabelPattern(name)})
+  );
+}
+
 export async function pressControl(role: string, name: string | RegExp) {
-  await userEvent.press(screen.getByRole(role, {name}));
+  await userEvent.press(getControl(role, name));
   await advanceTimers();
 }
 
@@ -70,7 +79,7 @@ export async function pressButton(name: string | RegExp) {
 }
 
 export async function longPressButton(name: string | RegExp) {
-  await userEvent.longPress(screen.getByRole('button', {name}));
+  await userEvent.longPress(getControl('button', name));
 }
 
 export async function fillField(label: string, text: string) {

@@ -2,14 +2,18 @@ import type {Page} from '@playwright/test';
 
 import type {ScenarioStep} from '@dev/scenarios/Scenario';
 import {SCENARIOS} from '@dev/scenarios/scenarios';
+import {createLabelPattern} from '@dev/testing/createLabelPattern';
 
 import {longPress} from './touch';
 
 const ANIMATION_MS = 700;
 
-/** Finds the topmost visible control with the accessibility label `label`. */
+/** Finds the topmost visible control whose label starts with `label`. */
 export function getControl(page: Page, label: string) {
-  return page.getByLabel(label, {exact: true}).filter({visible: true}).last();
+  return page
+    .getByLabel(createLabelPattern(label))
+    .filter({visible: true})
+    .last();
 }
 
 export async function runStep(page: Page, step: ScenarioStep) {

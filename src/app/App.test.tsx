@@ -3,6 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {ACTIVE_TRIP, WEEKLY_LIST} from '@dev/scenarios/tripScenarios';
 import {
   createScenarioServices,
+  getControl,
   pressButton,
   relaunchApp,
   renderApp,
@@ -17,7 +18,7 @@ it('shows the list when billing never answers', async () => {
 
   await renderApp({}, services);
 
-  expect(screen.getByRole('button', {name: 'Onions, 3'})).toBeVisible();
+  expect(getControl('button', 'Onions')).toBeVisible();
 });
 
 it.each(['working', 'failingReads'])(
@@ -47,7 +48,7 @@ describe('a failed read at launch', () => {
     storage.mode.set('working');
     await pressButton('Try again');
 
-    expect(screen.getByRole('button', {name: 'Onions, 3'})).toBeVisible();
+    expect(getControl('button', 'Onions')).toBeVisible();
   });
 });
 
@@ -78,7 +79,7 @@ it('reports a corrupt value and opens the other data', async () => {
   await renderApp({...WEEKLY_LIST, rawEntries: {meals: '{'}});
 
   expect(screen.getByText(/couldn't be read/)).toBeVisible();
-  expect(screen.getByRole('button', {name: 'Onions, 3'})).toBeVisible();
+  expect(getControl('button', 'Onions')).toBeVisible();
 });
 
 it('does not overwrite a newer-version value at launch', async () => {

@@ -34,6 +34,15 @@ export function scaleRect({x, y, w, h}: Rect, factor: number): Rect {
   return {x: x * factor, y: y * factor, w: w * factor, h: h * factor};
 }
 
+export function expandRect({x, y, w, h}: Rect, margin: Point): Rect {
+  return {
+    x: x - margin.x,
+    y: y - margin.y,
+    w: w + 2 * margin.x,
+    h: h + 2 * margin.y,
+  };
+}
+
 /** Returns a `w` by `h` rectangle as near to `center` as `bounds` allows. */
 export function centerRectWithin(
   center: Point,

@@ -42,3 +42,13 @@ const naturalCollator = new Intl.Collator('en', {numeric: true});
 export function compareNaturally(first: string, second: string): number {
   return naturalCollator.compare(first, second);
 }
+
+/**
+ * Joins a control's texts into its accessibility label. A label holds all the
+ * visible text in reading order, so that voice control can match it.
+ */
+export function joinLabelParts(
+  ...parts: (string | false | undefined)[]
+): string {
+  return parts.filter(Boolean).join(', ');
+}

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {joinLabelParts} from '@/shared/lib/text';
 import {spacing} from '@/shared/theme/tokens';
 
 import {AppText} from './AppText';
@@ -49,8 +50,7 @@ export function ListRow({
   }
   return (
     <Touchable
-      aria-label={title}
-      accessibilityHint={subtitle}
+      aria-label={joinLabelParts(title, subtitle)}
       style={styles.row}
       {...touchableProps}>
       {content}

@@ -9,6 +9,7 @@ export function ScreenList<Row>(props: FlashListProps<Row>): ReactElement {
 
   return (
     <FlashList
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={contentPadding}

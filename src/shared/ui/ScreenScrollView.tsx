@@ -15,6 +15,7 @@ export function ScreenScrollView({
 
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentPadding]}>
       {children}

@@ -1,6 +1,6 @@
 import type {Item} from './Item';
 
-/** Formats an item's accessibility label: "Oats, 1 kg". */
+/** Formats an item's name with its quantity: "Oats, 1 kg". */
 export function formatItemLabel({
   name,
   quantity,

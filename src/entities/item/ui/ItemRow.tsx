@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
 
 import {CategoryTile} from '@/entities/category/ui/CategoryTile';
+import {joinLabelParts} from '@/shared/lib/text';
 import {ListRow, type ListRowProps} from '@/shared/ui/ListRow';
 
-import {formatItemLabel, formatItemSubtitle} from '../model/describeItem';
+import {formatItemSubtitle} from '../model/describeItem';
 import type {NewItem} from '../model/Item';
 import {QuantityBadge} from './QuantityBadge';
 
@@ -11,12 +12,16 @@ interface ItemRowProps extends Partial<ListRowProps> {
   item: Omit<NewItem, 'source'>;
 }
 
-export function ItemRow({item, ...rowProps}: ItemRowProps): ReactElement {
+export function ItemRow({
+  item,
+  subtitle = formatItemSubtitle(item),
+  ...rowProps
+}: ItemRowProps): ReactElement {
   return (
     <ListRow
-      aria-label={formatItemLabel(item)}
+      aria-label={joinLabelParts(item.name, subtitle, item.quantity)}
       title={item.name}
-      subtitle={formatItemSubtitle(item)}
+      subtitle={subtitle}
       leading={<CategoryTile categoryId={item.categoryId} />}
       trailing={<QuantityBadge quantity={item.quantity} />}
       {...rowProps}

@@ -20,13 +20,15 @@ import type {ListRoute} from './createListRoute';
 const MARKER_SIZE = {w: 20, h: 20};
 const MAX_MARKER_COVERAGE = 0.2;
 
+const AXIS_OFFSETS = [0, 4, -4, 10, -10, 20, -20, 28, -28];
+
 /** Offsets in dp, nearest first, that a marker tries when its stop is covered. */
-const MARKER_OFFSETS = [0, 6, 12, 20, 28].flatMap(distance => [
-  {x: 0, y: distance},
-  {x: 0, y: -distance},
-  {x: distance, y: 0},
-  {x: -distance, y: 0},
-]);
+const MARKER_OFFSETS = AXIS_OFFSETS.flatMap(x =>
+  AXIS_OFFSETS.map(y => ({x, y})),
+).sort(
+  (first, second) =>
+    Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y),
+);
 
 /** Whether a marker for each stop would hide the map beneath. */
 export function isMapCrowded(

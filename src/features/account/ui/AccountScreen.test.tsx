@@ -11,7 +11,12 @@ import {
   pressAndFlush,
   RETRY_MESSAGE,
 } from '@dev/testing/communityActions';
-import {fillField, pressButton, renderApp} from '@dev/testing/renderApp';
+import {
+  fillField,
+  getControl,
+  pressButton,
+  renderApp,
+} from '@dev/testing/renderApp';
 
 async function openAccount(scenario = createAccountScenario()) {
   const services = await renderApp(scenario);
@@ -32,7 +37,7 @@ describe('my layouts', () => {
 
     await pressAndFlush('Update');
 
-    expect(screen.getByRole('button', {name: 'Corner Fresher'})).toBeVisible();
+    expect(getControl('button', 'Corner Fresher')).toBeVisible();
   });
 
   it("updates the aisles from the phone's store", async () => {

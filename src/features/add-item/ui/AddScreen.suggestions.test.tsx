@@ -2,7 +2,12 @@ import {screen} from '@testing-library/react-native';
 
 import {createTrip} from '@dev/scenarios/sampleTrips';
 import {getControlLabels, readStoredItems} from '@dev/testing/importActions';
-import {fillField, pressButton, renderApp} from '@dev/testing/renderApp';
+import {
+  fillField,
+  getControl,
+  pressButton,
+  renderApp,
+} from '@dev/testing/renderApp';
 
 const ADD_WITH_HISTORY = {
   stack: [{name: 'Add'}],
@@ -59,7 +64,7 @@ describe('search', () => {
     await fillField('Item name', 'chic');
 
     expect(getControlLabels('button', /^Add Chic/).slice(0, 2)).toEqual([
-      'Add Chicory',
+      expect.stringMatching(/^Add Chicory/),
       expect.stringMatching(/^Add Chick/),
     ]);
   });
@@ -72,7 +77,7 @@ describe('search', () => {
 
     await fillField('Item name', query);
 
-    expect(screen.getByLabelText(`Add ${name}`)).toHaveTextContent(
+    expect(getControl('button', `Add ${name}`)).toHaveTextContent(
       /Bought 1 time/,
     );
   });
@@ -93,7 +98,7 @@ describe('search', () => {
 
     await fillField('Item name', 'broc');
 
-    expect(screen.getByLabelText('Add more Broccoli')).toHaveTextContent(
+    expect(getControl('button', 'Add more Broccoli')).toHaveTextContent(
       /On list/,
     );
   });

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {CategoryTile} from '@/entities/category/ui/CategoryTile';
-import {formatCount, removeAccents} from '@/shared/lib/text';
+import {formatCount, removeAccents, joinLabelParts} from '@/shared/lib/text';
 import {spacing} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Badge} from '@/shared/ui/Badge';
@@ -40,8 +40,11 @@ export function SuggestionRow({
 
   return (
     <Touchable
-      aria-label={isListed ? `Add more ${name}` : `Add ${name}`}
-      accessibilityHint={subtitle}
+      aria-label={joinLabelParts(
+        isListed ? `Add more ${name}` : `Add ${name}`,
+        subtitle,
+        isListed && 'On list',
+      )}
       onPress={onPress}
       style={styles.row}>
       <CategoryTile categoryId={categoryId} />

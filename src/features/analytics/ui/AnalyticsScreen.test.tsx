@@ -99,7 +99,7 @@ describe('the Pro dashboard', () => {
   it('reflects a trip deleted while the screen was unfocused', async () => {
     await openAnalytics({isPro: true});
     await openDrawerScreen('History');
-    await pressButton(/^Aldi, /);
+    await pressButton(/\d, Aldi, /);
     await pressButton('Delete trip');
 
     await openDrawerScreen('Analytics');

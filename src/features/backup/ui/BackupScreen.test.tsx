@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {createSampleTrips} from '@dev/scenarios/sampleTrips';
 import {WEEKLY_LIST} from '@dev/scenarios/tripScenarios';
-import {pressButton, renderApp} from '@dev/testing/renderApp';
+import {getControl, pressButton, renderApp} from '@dev/testing/renderApp';
 
 const SOURCE_PHONE = {...WEEKLY_LIST, trips: createSampleTrips(3)};
 
@@ -72,7 +72,7 @@ describe('restoring on another phone', () => {
     await pressButton('Replace my data');
     await pressButton('Back');
 
-    expect(screen.getByRole('button', {name: 'Onions, 3'})).toBeVisible();
+    expect(getControl('button', 'Onions')).toBeVisible();
   });
 
   it('does not bring Pro from the other phone', async () => {

@@ -13,6 +13,7 @@ import {
 } from '@dev/testing/communityActions';
 import {
   fillField,
+  getControl,
   pressButton,
   pressControl,
   relaunchApp,
@@ -73,7 +74,7 @@ describe('import', () => {
     await pressButton('Import');
     await pressButton('Back');
 
-    expect(screen.getByLabelText("Today's store: Green Basket")).toBeVisible();
+    expect(getControl('button', "Today's store: Green Basket")).toBeVisible();
   });
 
   it("leaves today's store alone when one is set", async () => {
@@ -82,7 +83,7 @@ describe('import', () => {
     await pressButton('Import');
     await pressButton('Back');
 
-    expect(screen.getByLabelText("Today's store: Corner Fresh")).toBeVisible();
+    expect(getControl('button', "Today's store: Corner Fresh")).toBeVisible();
   });
 
   it('lets a free user with a custom store shop in the import', async () => {
@@ -91,7 +92,7 @@ describe('import', () => {
     await pressButton('Import');
     await pressButton('Shop here today');
 
-    expect(screen.getByLabelText("Today's store: Green Basket")).toBeVisible();
+    expect(getControl('button', "Today's store: Green Basket")).toBeVisible();
   });
 
   it('cannot be repeated, even after a relaunch', async () => {

@@ -88,8 +88,8 @@ describe('searching', () => {
     await openMap();
 
     const rows = screen.getAllByRole('button', {name: /^(Canal|Daily|Green)/});
-    expect(rows[0]).toHaveAccessibleName('Green Basket');
-    expect(rows[2]).toHaveAccessibleName('Canal Larder');
+    expect(rows[0]).toHaveAccessibleName(/^Green Basket, /);
+    expect(rows[2]).toHaveAccessibleName(/^Canal Larder, /);
   });
 
   it('does not offer "Search this area" until the map moves', async () => {

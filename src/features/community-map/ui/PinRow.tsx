@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {useLocalCopy} from '@/entities/community-layout/model/useLocalCopy';
 import type {LayoutPin} from '@/shared/api/types';
 import {formatDistance} from '@/shared/lib/geography';
+import {joinLabelParts} from '@/shared/lib/text';
 import {Badge} from '@/shared/ui/Badge';
 import {IconTile} from '@/shared/ui/IconTile';
 import {ListRow} from '@/shared/ui/ListRow';
@@ -29,7 +30,11 @@ export function PinRow({
     <ListRow
       title={pin.storeName}
       subtitle={subtitle}
-      accessibilityHint={distance ? `${subtitle}, ${distance} away` : subtitle}
+      aria-label={joinLabelParts(
+        pin.storeName,
+        subtitle,
+        distance && `${distance} away`,
+      )}
       leading={<IconTile icon={localCopy ? Check : ShoppingBasket} />}
       trailing={distance !== undefined && <Badge label={distance} />}
       onPress={() => onPress(pin)}

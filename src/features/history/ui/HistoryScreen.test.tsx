@@ -47,7 +47,7 @@ describe('a finished trip', () => {
     await openDrawerScreen('History');
 
     expect(
-      screen.getByRole('button', {name: /^Corner Fresh, /}),
+      screen.getByRole('button', {name: /\d, Corner Fresh, /}),
     ).toHaveTextContent(/5 of 14 items · 12 min/);
   });
 

@@ -22,7 +22,7 @@ async function openTrip(scenario = {}) {
     trips: [TRIP],
     ...scenario,
   });
-  await pressButton(/^Corner Fresh, /);
+  await pressButton(/\d, Corner Fresh, /);
   return services;
 }
 
@@ -72,7 +72,9 @@ describe('Shop this again', () => {
     await pressButton('Shop this again');
 
     expect(
-      screen.getByRole('button', {name: `Today's store: ${expectedStoreName}`}),
+      screen.getByRole('button', {
+        name: new RegExp(`^Today's store: ${expectedStoreName}, `),
+      }),
     ).toBeVisible();
   });
 

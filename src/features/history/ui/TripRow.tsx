@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import {formatAmount} from '@/entities/trip/model/formatAmount';
 import {getBoughtItems, type Trip} from '@/entities/trip/model/Trip';
 import {formatDuration} from '@/shared/lib/dates';
-import {formatCount} from '@/shared/lib/text';
+import {formatCount, joinLabelParts} from '@/shared/lib/text';
 import {createThemedStyles} from '@/shared/theme/createThemedStyles';
 import {COMPACT_FONT_SCALE, radii, spacing} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
@@ -28,13 +28,20 @@ function formatItemCount(trip: Trip): string {
 export function TripRow({trip, onPress}: TripRowProps): ReactElement {
   const styles = useStyles();
   const date = dayjs(trip.startedAt);
-  const itemCount = formatItemCount(trip);
+  const subtitle = `${formatItemCount(trip)} · ${formatDuration(trip.startedAt, trip.endedAt)}`;
+  const total =
+    trip.receiptTotal !== undefined && formatAmount(trip.receiptTotal);
 
   return (
     <ListRow
-      aria-label={`${trip.storeName}, ${date.format('dddd D MMMM')}`}
+      aria-label={joinLabelParts(
+        date.format('ddd D'),
+        trip.storeName,
+        subtitle,
+        total,
+      )}
       title={trip.storeName}
-      subtitle={`${itemCount} · ${formatDuration(trip.startedAt, trip.endedAt)}`}
+      subtitle={subtitle}
       leading={
         <View style={styles.dateTile}>
           <AppText variant="caption" color="accent" allowFontScaling={false}>
@@ -47,9 +54,9 @@ export function TripRow({trip, onPress}: TripRowProps): ReactElement {
       }
       trailing={
         <View style={styles.trailing}>
-          {trip.receiptTotal !== undefined && (
+          {total !== false && (
             <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {formatAmount(trip.receiptTotal)}
+              {total}
             </AppText>
           )}
           <Icon icon={ChevronRight} color="secondaryText" />

@@ -124,7 +124,9 @@ describe('editing a row', () => {
 
     await pressButton(button);
 
-    expect(screen.getByRole('button', {name: 'Eggs, 12'})).toBeVisible();
+    expect(
+      screen.getByRole('button', {name: 'Eggs, Dairy & Eggs, 12'}),
+    ).toBeVisible();
   });
 
   it('updates the category with the name', async () => {

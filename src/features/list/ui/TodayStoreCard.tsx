@@ -6,7 +6,7 @@ import {View} from 'react-native';
 import type {ListRoute} from '@/entities/route/model/createListRoute';
 import {STRATEGY_LABELS} from '@/entities/route/model/strategyLabels';
 import {StoreThumbnail} from '@/entities/store/ui/StoreThumbnail';
-import {formatCount} from '@/shared/lib/text';
+import {formatCount, joinLabelParts} from '@/shared/lib/text';
 import {createThemedStyles} from '@/shared/theme/createThemedStyles';
 import {COMPACT_FONT_SCALE, radii, spacing} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
@@ -40,8 +40,7 @@ export function TodayStoreCard({
 
   return (
     <Touchable
-      aria-label={`Today's store: ${title}`}
-      accessibilityHint={subtitle}
+      aria-label={joinLabelParts(`Today's store: ${title}`, subtitle)}
       onPress={onPress}>
       <Card style={styles.card}>
         {store ? (

@@ -4,6 +4,7 @@ import {CHILI} from '@dev/scenarios/sampleMeals';
 import {readStoredMeals, submitField} from '@dev/testing/importActions';
 import {
   fillField,
+  getControl,
   pressButton,
   relaunchApp,
   renderApp,
@@ -27,7 +28,7 @@ describe('a new meal', () => {
 
     await relaunchApp(services, MEALS_SCREEN);
 
-    expect(screen.getByLabelText('Add Omelette to the list')).toHaveTextContent(
+    expect(getControl('button', 'Add Omelette')).toHaveTextContent(
       /2 ingredients/,
     );
   });

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 
 import type {QuickMeal} from '@/entities/meal/model/mealStore';
-import {formatCount} from '@/shared/lib/text';
+import {formatCount, joinLabelParts} from '@/shared/lib/text';
 import {IconTile} from '@/shared/ui/IconTile';
 import {ListRow} from '@/shared/ui/ListRow';
 
@@ -25,13 +25,14 @@ export function MealRow({
   onEdit,
 }: MealRowProps): ReactElement {
   const countText = formatCount(meal.ingredients.length, 'ingredient');
+  const subtitle = isListed ? `${countText} · on list` : countText;
 
   return (
     <RowWithAction icon={Pencil} label={`Edit ${meal.name}`} onPress={onEdit}>
       <ListRow
-        aria-label={`Add ${meal.name} to the list`}
+        aria-label={joinLabelParts(`Add ${meal.name}`, subtitle)}
         title={meal.name}
-        subtitle={isListed ? `${countText} · on list` : countText}
+        subtitle={subtitle}
         leading={<MealThumbnail ingredients={meal.ingredients} />}
         trailing={<IconTile icon={isListed ? Check : Plus} />}
         onPress={onAdd}

@@ -10,6 +10,7 @@ import {getControlLabels, readStoredItems} from '@dev/testing/importActions';
 import {
   advanceTimers,
   fillField,
+  getControl,
   openDrawerScreen,
   pressButton,
   renderApp,
@@ -36,7 +37,7 @@ describe('saved meals', () => {
 
     await pressButton('Recipe');
 
-    expect(screen.getByLabelText('Add Chili to the list')).toBeVisible();
+    expect(getControl('button', 'Add Chili')).toBeVisible();
   });
 
   it('explains Quick Meals when there are none', async () => {
@@ -48,7 +49,7 @@ describe('saved meals', () => {
   it("merges a tapped meal's ingredients into the list", async () => {
     const services = await openMeals({items: [ONE_ONION]});
 
-    await pressButton('Add Chili to the list');
+    await pressButton('Add Chili');
 
     expect(await readStoredItems(services)).toMatchObject([
       {name: 'Onion', quantity: '3'},
@@ -60,7 +61,7 @@ describe('saved meals', () => {
 
   it('restores the list on Undo', async () => {
     const services = await openMeals({items: [ONE_ONION]});
-    await pressButton('Add Chili to the list');
+    await pressButton('Add Chili');
 
     await pressButton('Undo');
 
@@ -69,11 +70,11 @@ describe('saved meals', () => {
 
   it('shows on the list which meal an item is for', async () => {
     await openMeals();
-    await pressButton('Add Chili to the list');
+    await pressButton('Add Chili');
 
     await openDrawerScreen('List');
 
-    expect(screen.getByLabelText('Cumin')).toHaveTextContent(/for Chili/);
+    expect(getControl('button', 'Cumin')).toHaveTextContent(/for Chili/);
   });
 
   it("opens the Paywall for a free user's fourth meal", async () => {
@@ -95,13 +96,15 @@ describe('saved meals', () => {
   it('keeps every meal available after Pro lapses', async () => {
     await openMeals({meals: createSampleMeals(5), modes: {billing: 'lapsed'}});
 
-    expect(getControlLabels('button', /to the list$/)).toHaveLength(5);
+    expect(getControlLabels('button', /^Add .* ingredients$/)).toHaveLength(5);
   });
 
   it('mounts only the meals near the viewport', async () => {
     await openMeals({meals: createSampleMeals(200), isPro: true});
 
-    expect(screen.getAllByLabelText(/to the list$/).length).toBeLessThan(30);
+    expect(
+      screen.getAllByLabelText(/^Add .* ingredients$/).length,
+    ).toBeLessThan(30);
   });
 });
 
@@ -111,8 +114,8 @@ describe('search', () => {
 
     await searchFor('pancake');
 
-    expect(getControlLabels('button', /to the list$/)).toEqual([
-      'Add Sunday pancakes to the list',
+    expect(getControlLabels('button', /^Add .* ingredients$/)).toEqual([
+      'Add Sunday pancakes, 5 ingredients',
     ]);
   });
 
@@ -122,7 +125,9 @@ describe('search', () => {
 
     await pressButton('Lentil soup');
 
-    expect(screen.getByRole('button', {name: 'Carrots, 2'})).toBeVisible();
+    expect(
+      screen.getByRole('button', {name: /^Carrots, .*, 2$/}),
+    ).toBeVisible();
   });
 
   it.each([
@@ -147,7 +152,7 @@ describe('search', () => {
   it('leaves saved meals working while it is unavailable', async () => {
     await openMeals({modes: {recipeSource: 'error'}});
 
-    await pressButton('Add Chili to the list');
+    await pressButton('Add Chili');
 
     expect(screen.getByText('4 items added for Chili')).toBeVisible();
   });
@@ -173,6 +178,8 @@ describe('search', () => {
 
     await advanceTimers(2000);
 
-    expect(getControlLabels('button', /soup$/)).toEqual(['Lentil soup']);
+    expect(getControlLabels('button', /soup, /)).toEqual([
+      expect.stringMatching(/^Lentil soup, /),
+    ]);
   });
 });

@@ -27,7 +27,7 @@ it('states how much shorter the drawn route is than aisle order', async () => {
   const [aisleOrder, shortest] = getDrawnStepCounts().slice(-3);
   const expectedPercent = Math.round(100 * (1 - shortest / aisleOrder));
 
-  expect(screen.getByRole('radio', {name: 'Shortest'})).toHaveTextContent(
+  expect(screen.getByRole('radio', {name: /^Shortest, /})).toHaveTextContent(
     `${expectedPercent}% shorter`,
     {exact: false},
   );

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {STRATEGY_LABELS} from '@/entities/route/model/strategyLabels';
 import type {RouteStrategy} from '@/entities/settings/model/Settings';
+import {joinLabelParts} from '@/shared/lib/text';
 import {spacing} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Badge} from '@/shared/ui/Badge';
@@ -43,15 +44,14 @@ export function RouteStrategyPicker({
             <Touchable
               key={strategy}
               role="radio"
-              aria-label={STRATEGY_LABELS[strategy]}
+
               aria-checked={strategy === value}
-              accessibilityHint={[
+              aria-label={joinLabelParts(
+                STRATEGY_LABELS[strategy],
                 DESCRIPTIONS[strategy],
                 difference?.label,
                 isLocked(strategy) && 'Needs Aisleway Pro',
-              ]
-                .filter(Boolean)
-                .join('. ')}
+              )}
               onPress={() => onChange(strategy)}
               style={styles.option}>
               <RoutePreview store={comparison.store} path={path} />

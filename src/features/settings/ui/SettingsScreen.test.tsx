@@ -34,7 +34,7 @@ describe('feedback', () => {
     await renderApp(FREE_SETTINGS);
 
     expect(screen.getAllByRole('button')[1]).toHaveAccessibleName(
-      'Send feedback',
+      /^Send feedback, /,
     );
   });
 

@@ -177,9 +177,9 @@ describe('an existing reminder', () => {
 
     await relaunchApp(services, {stack: [{name: 'Share'}]});
 
-    expect(screen.getByRole('button', {name: 'Reminders'})).toHaveTextContent(
-      /Off/,
-    );
+    expect(
+      screen.getByRole('button', {name: /^Reminders, /}),
+    ).toHaveTextContent(/Off/);
   });
 
   it('opens the list when its notification is pressed', async () => {

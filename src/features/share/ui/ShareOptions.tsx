@@ -8,6 +8,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type {ReactElement} from 'react';
 import {ActivityIndicator, View} from 'react-native';
 
+import {joinLabelParts} from '@/shared/lib/text';
 import {createThemedStyles} from '@/shared/theme/createThemedStyles';
 import {useTheme} from '@/shared/theme/ThemeProvider';
 import {COMPACT_FONT_SCALE, radii, spacing} from '@/shared/theme/tokens';
@@ -81,9 +82,9 @@ function ShareOption({
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={joinLabelParts(label, caption)}
       aria-busy={isLoading}
-      accessibilityHint={caption}
+
       disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.option}>

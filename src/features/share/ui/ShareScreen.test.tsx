@@ -87,7 +87,7 @@ describe('the image', () => {
   it('is refused for a list that is too long', async () => {
     await openShare({items: createSampleItems(300)});
 
-    expect(screen.getByRole('button', {name: 'Image'})).toBeDisabled();
+    expect(screen.getByRole('button', {name: /^Image, /})).toBeDisabled();
     expect(screen.getByText(/too long for one image/)).toBeVisible();
   });
 });

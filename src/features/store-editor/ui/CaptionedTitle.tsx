@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {joinLabelParts} from '@/shared/lib/text';
 import {
   COMPACT_FONT_SCALE,
   MIN_TOUCH_TARGET,
@@ -48,8 +49,7 @@ export function CaptionedTitle({
 
   return editAction ? (
     <Touchable
-      aria-label={editAction.label}
-      accessibilityHint={`${title}, ${caption}`}
+      aria-label={joinLabelParts(editAction.label, title, caption)}
       style={styles.container}
       onPress={editAction.onPress}>
       {content}

@@ -153,7 +153,7 @@ describe('a successful save', () => {
     await saveNewStore('High Street');
     await pressButton('Done');
 
-    expect(screen.getByLabelText("Aldi, today's store")).toBeVisible();
+    expect(screen.getByLabelText(/^Aldi, .*, Today$/)).toBeVisible();
   });
 
   it('clears the placements of a deleted aisle only', async () => {

@@ -5,6 +5,7 @@ import {getCategory} from '@/entities/category/model/Category';
 import {formatAisleCategories} from '@/entities/store/model/describeStore';
 import type {Aisle} from '@/entities/store/model/Store';
 import {AisleBadge} from '@/entities/store/ui/AisleBadge';
+import {joinLabelParts} from '@/shared/lib/text';
 import {Badge} from '@/shared/ui/Badge';
 import {Icon} from '@/shared/ui/Icon';
 import {ListRow} from '@/shared/ui/ListRow';
@@ -25,7 +26,11 @@ export function PreviewAisleRow({
   return (
     <ListRow
       role="radio"
-      aria-label={aisle.cold ? `${aisle.name}, cold` : aisle.name}
+      aria-label={joinLabelParts(
+        aisle.name,
+        formatAisleCategories(aisle),
+        aisle.cold && 'cold',
+      )}
       aria-checked={isSelected}
       title={aisle.name}
       subtitle={formatAisleCategories(aisle)}

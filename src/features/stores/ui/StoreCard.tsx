@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatStoreSubtitle} from '@/entities/store/model/describeStore';
 import type {Store} from '@/entities/store/model/Store';
 import {StoreThumbnail} from '@/entities/store/ui/StoreThumbnail';
-import {formatCount} from '@/shared/lib/text';
+import {formatCount, joinLabelParts} from '@/shared/lib/text';
 import {spacing} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
 import {Badge} from '@/shared/ui/Badge';
@@ -41,8 +41,7 @@ export function StoreCard({
   return (
     <Card style={[styles.card, {width: tileWidth}]}>
       <Touchable
-        aria-label={isToday ? `${store.name}, today's store` : store.name}
-        accessibilityHint={subtitle}
+        aria-label={joinLabelParts(store.name, subtitle, isToday && 'Today')}
         style={layout.content}
         onPress={onPress}>
         <StoreThumbnail

@@ -1,7 +1,12 @@
 import {screen} from '@testing-library/react-native';
 
 import {CORNER_FRESH} from '@dev/scenarios/sampleStores';
-import {pressButton, pressControl, renderApp} from '@dev/testing/renderApp';
+import {
+  getControl,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '@dev/testing/renderApp';
 
 async function openPreview(storeName) {
   await renderApp({stores: [CORNER_FRESH], drawerScreen: 'Stores'});
@@ -27,7 +32,7 @@ it('offers no way to change a built-in layout', async () => {
 it('lists each aisle with its categories', async () => {
   await openPreview('Corner Fresh');
 
-  expect(screen.getByLabelText('A4')).toHaveTextContent(/Snacks, Beverages/);
+  expect(screen.getByLabelText(/^A4, /)).toHaveTextContent(/Snacks, Beverages/);
 });
 
 it('highlights an aisle chosen in the list on the map', async () => {
@@ -44,7 +49,7 @@ it('sets the store for today', async () => {
   await pressButton('Set for today');
   await pressButton('Open my list');
 
-  expect(screen.getByLabelText("Today's store: Aldi")).toBeVisible();
+  expect(getControl('button', "Today's store: Aldi")).toBeVisible();
 });
 
 it('says so when its store is deleted', async () => {

@@ -10,6 +10,7 @@ import {ACTIVE_TRIP} from '@dev/scenarios/tripScenarios';
 import {readStoredLayouts} from '@dev/testing/editorActions';
 import {
   fillField,
+  getControl,
   openDrawerScreen,
   pressButton,
   relaunchApp,
@@ -104,7 +105,7 @@ describe('a lapse of Pro with 5 stores', () => {
   it('still sets the fifth for today', async () => {
     await chooseOption('West', 'Set for today');
 
-    expect(screen.getByLabelText("West, today's store")).toBeVisible();
+    expect(screen.getByLabelText(/^West, .*, Today$/)).toBeVisible();
   });
 
   it('blocks a sixth', async () => {
@@ -213,9 +214,7 @@ describe('Delete', () => {
     await pressButton('Delete store');
     await openDrawerScreen('List');
 
-    expect(
-      screen.getByLabelText("Today's store: Choose a store"),
-    ).toBeVisible();
+    expect(getControl('button', "Today's store: Choose a store")).toBeVisible();
   });
 
   it('keeps past trips to the store', async () => {
@@ -228,7 +227,9 @@ describe('Delete', () => {
     await pressButton('Delete store');
     await openDrawerScreen('History');
 
-    expect(screen.getByRole('button', {name: /^Corner Fresh/})).toBeVisible();
+    expect(
+      screen.getByRole('button', {name: /\d, Corner Fresh, /}),
+    ).toBeVisible();
   });
 });
 

@@ -18,8 +18,12 @@ it.each(['2 onions\neggs', '2 onions\\neggs'])(
 
     await pressButton('Review items');
 
-    expect(screen.getByRole('button', {name: 'Onions, 2'})).toBeVisible();
-    expect(screen.getByRole('button', {name: 'Eggs'})).toBeVisible();
+    expect(
+      screen.getByRole('button', {name: 'Onions, Produce, 2'}),
+    ).toBeVisible();
+    expect(
+      screen.getByRole('button', {name: 'Eggs, Dairy & Eggs'}),
+    ).toBeVisible();
     expect(screen.getAllByRole('checkbox', {checked: true})).toHaveLength(2);
   },
 );

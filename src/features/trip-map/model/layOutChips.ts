@@ -14,6 +14,7 @@ import type {Aisle, Store} from '@/entities/store/model/Store';
 import {
   centerRectWithin,
   doRectsOverlap,
+  expandRect,
   scaleRect,
   type Rect,
   type Size,
@@ -26,8 +27,8 @@ const NAME_WIDTH_LIMITS = [150, 80, 48];
 const SEARCH_STEP = 6;
 const EDGE_INSET = 2;
 /** How far outside its shelf a chip's center may be. */
-const OVERHANG = {x: 11, y: 8};
-const SEARCH_MARGIN = NAME_WIDTH_LIMITS[0];
+const OVERHANG = {x: 12, y: 10};
+const SEARCH_MARGIN = {x: NAME_WIDTH_LIMITS[0], y: PILL_HEIGHT};
 
 export interface ChipLayout {
   /** An `item` chip shows one item; a `count` chip stands for those that do not fit. */
@@ -37,6 +38,8 @@ export interface ChipLayout {
   aisle: Aisle;
   items: ItemDetails[];
 }
+
+type ChipSlot = Pick<ChipLayout, 'text' | 'rect'>;
 
 interface ChipArea {
   shelf: Rect;
@@ -65,6 +68,7 @@ function listCandidateRects({shelf, mapSize}: ChipArea, text: string): Rect[] {
     bottom - OVERHANG.y,
     bottom,
     bottom + OVERHANG.y,
+    shelf.y,
     shelf.y - OVERHANG.y,
   ];
   return [innerXs, edgeXs].flatMap(xs =>
@@ -77,7 +81,7 @@ function findFreeSlot(
   area: ChipArea,
   chips: ChipLayout[],
   texts: string[],
-): Pick<ChipLayout, 'text' | 'rect'> | undefined {
+): ChipSlot | undefined {
   const obstacles = [...chips.map(chip => chip.rect), ...area.obstacles];
   for (const text of new Set(texts)) {
     const rect = listCandidateRects(area, text).find(
@@ -89,6 +93,15 @@ function findFreeSlot(
     }
   }
   return undefined;
+}
+
+/** Finds a position on the shelf, or else on the floor just beside it. */
+function findCountSlot(area: ChipArea, count: number): ChipSlot | undefined {
+  const texts = [`+${count}`];
+  const shelf = expandRect(area.shelf, {x: PILL_HEIGHT, y: 0});
+  return (
+    findFreeSlot(area, [], texts) ?? findFreeSlot({...area, shelf}, [], texts)
+  );
 }
 
 function layOutAisleChips(
@@ -157,12 +170,7 @@ export function layOutChips(
 
   function createArea(aisle: Aisle, avoidedAisles: Aisle[]): ChipArea {
     const shelf = scaleRect(aisle.rect, cellSize);
-    const searchBounds = {
-      x: shelf.x - SEARCH_MARGIN,
-      y: shelf.y - PILL_HEIGHT,
-      w: shelf.w + 2 * SEARCH_MARGIN,
-      h: shelf.h + 2 * PILL_HEIGHT,
-    };
+    const searchBounds = expandRect(shelf, SEARCH_MARGIN);
     const obstacles = [
       ...textRects,
       ...chips.filter(chip => chip.aisle !== aisle).map(chip => chip.rect),
@@ -175,7 +183,7 @@ export function layOutChips(
 
   // Every aisle gets a count first, so that a neighbor's names cannot displace it.
   for (const {aisle, items} of stops) {
-    const slot = findFreeSlot(createArea(aisle, []), [], [`+${items.length}`]);
+    const slot = findCountSlot(createArea(aisle, []), items.length);
     if (slot) {
       chips.push({kind: 'count', aisle, items, ...slot});
     }

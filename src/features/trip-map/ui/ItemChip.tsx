@@ -3,10 +3,10 @@ import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {getCategory} from '@/entities/category/model/Category';
-import {formatItemLabel} from '@/entities/item/model/describeItem';
 import type {ItemDetails} from '@/entities/item/model/Item';
 import {useIsItemChecked} from '@/entities/list/model/listSelectors';
 import {getAssignAisleGestureProps} from '@/entities/store/ui/getAssignAisleGestureProps';
+import {joinLabelParts} from '@/shared/lib/text';
 import {createThemedStyles} from '@/shared/theme/createThemedStyles';
 import {radii, spacing} from '@/shared/theme/tokens';
 import {AppText} from '@/shared/ui/AppText';
@@ -35,9 +35,9 @@ export const ItemChip = memo(function ItemChip({
   return (
     <Touchable
       role="checkbox"
-      aria-label={formatItemLabel(item)}
+      aria-label={joinLabelParts(item.name, item.quantity, item.note)}
       aria-checked={isChecked}
-      accessibilityHint={item.note}
+
       style={[styles.chip, isChecked && styles.checkedChip]}
       onPress={() =>
         onCheck({itemIds: [item.id], checked: !isChecked, aisleId})
