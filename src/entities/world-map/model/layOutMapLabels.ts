@@ -1,6 +1,7 @@
 import {RADIANS_PER_DEGREE, type GeoPoint} from '@/shared/lib/geography';
 import {
   doRectsOverlap,
+  expandRect,
   isRectWithin,
   type Point,
   type Rect,
@@ -176,15 +177,6 @@ function createCandidates(
     ...countries.map(country => createCountryOptions(country, sources)),
     ...townOptions.slice(majorCityCount),
   ];
-}
-
-function padRect({x, y, w, h}: Rect, padding: number): Rect {
-  return {
-    x: x - padding,
-    y: y - padding,
-    w: w + 2 * padding,
-    h: h + 2 * padding,
-  };
 }
 
 /** Places labels greedily, dropping those that would touch a marker or a label. */

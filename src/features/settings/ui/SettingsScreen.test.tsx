@@ -17,7 +17,8 @@ const LAPSED_SETTINGS = {...PRO_SETTINGS, modes: {billing: 'lapsed'}};
 function getCheckedLabels() {
   return screen
     .getAllByRole(/^(radio|switch)$/, {checked: true})
-    .map(({props}) => props.accessibilityLabel ?? props['aria-label']);
+    .map(({props}) => props.accessibilityLabel ?? props['aria-label'])
+    .map(label => label.split(', ')[0]);
 }
 
 function getHeading(name) {
