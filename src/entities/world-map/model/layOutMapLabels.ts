@@ -189,7 +189,8 @@ export function layOutMapLabels(sources: LabelSources): MapLabel[] {
   const labels: MapLabel[] = [];
 
   function hasRoom({kind, rect}: MapLabel): boolean {
-    const paddedRect = padRect(rect, LABEL_METRICS[kind].padding);
+    const {padding} = LABEL_METRICS[kind];
+    const paddedRect = expandRect(rect, {x: padding, y: padding});
     return (
       isRectWithin(rect, size) &&
       !markerRects.some(markerRect => doRectsOverlap(rect, markerRect)) &&
