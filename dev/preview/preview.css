@@ -31,7 +31,7 @@ textarea {
 }
 
 /* FlashList mounts every row when `display: none` leaves it without a height. */
-[aria-hidden='true'][style*='display: none'] {
+#root div[style*='display: none'] {
   display: flex !important;
   visibility: hidden;
 }

@@ -1,3 +1,5 @@
+import {formatNumber} from './text';
+
 export interface GeoPoint {
   lat: number;
   lon: number;
@@ -57,7 +59,7 @@ export function formatDistance(meters: number): string {
   }
   const kilometers =
     meters < 10_000 ? Math.round(meters / 100) / 10 : Math.round(meters / 1000);
-  return `${kilometers.toLocaleString('en-US')} km`;
+  return `${formatNumber(kilometers)} km`;
 }
 
 /** Five decimal places locate a point to about a meter. */

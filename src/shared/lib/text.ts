@@ -27,13 +27,20 @@ export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+// `toLocaleString` would build a formatter on each call.
+const numberFormat = new Intl.NumberFormat('en-US');
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
 /** Formats "1 item" or "1,000 items". */
 export function formatCount(
   count: number,
   singular: string,
   plural: string = `${singular}s`,
 ): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 const naturalCollator = new Intl.Collator('en', {numeric: true});

@@ -43,6 +43,10 @@ export function measurePill(text: string): Pick<Rect, 'w' | 'h'> {
   };
 }
 
+export function hasTwoPillRows(shelf: Rect): boolean {
+  return shelf.h >= 2 * PILL_HEIGHT;
+}
+
 /** Positions the Entrance and Checkout pills, stacking them if they collide. */
 export function layOutEndpoints(
   store: Store,
@@ -124,7 +128,7 @@ export function layOutAisleLabel(
   };
   const startOrigin = {
     x: rect.x + LABEL_PADDING,
-    y: Math.min(rect.y + LABEL_PADDING / 2, centeredOrigin.y),
+    y: hasTwoPillRows(rect) ? rect.y + LABEL_PADDING : centeredOrigin.y,
   };
   const bounds = isTall
     ? {

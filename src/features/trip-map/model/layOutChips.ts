@@ -6,6 +6,7 @@ import {
 } from '@/entities/route/model/layOutStopMarkers';
 import {
   getMapSize,
+  hasTwoPillRows,
   measurePill,
   PILL_FONT_SIZE,
   PILL_HEIGHT,
@@ -58,7 +59,7 @@ function listSteps(first: number, span: number): number[] {
 function listCandidateRects({shelf, mapSize}: ChipArea, text: string): Rect[] {
   const size = measurePill(text);
   const insetX = Math.min(size.w / 2 + EDGE_INSET, shelf.w / 2);
-  const insetY = Math.min(size.h, shelf.h) / 2;
+  const insetY = (hasTwoPillRows(shelf) ? size.h : shelf.h) / 2;
   const right = shelf.x + shelf.w;
   const bottom = shelf.y + shelf.h;
   const innerXs = listSteps(shelf.x + insetX, shelf.w - 2 * insetX);

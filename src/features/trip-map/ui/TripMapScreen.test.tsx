@@ -8,6 +8,7 @@ import {ACTIVE_TRIP} from '@dev/scenarios/tripScenarios';
 import {
   advanceTimers,
   createScenarioServices,
+  fillField,
   pressButton,
   pressControl,
   relaunchApp,
@@ -174,7 +175,30 @@ describe('the Unassigned tray', () => {
   });
 });
 
+it('reaches the end of a long Unassigned tray with Show more', async () => {
+  await renderApp({
+    ...TRIP,
+    items: createSampleItems(31).map(({name}) => ({name})),
+  });
+  await pressButton('Unassigned (31)');
+
+  await pressButton('Show more');
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(31);
+});
+
 describe('continuity', () => {
+  it('keeps the checks when an item is added', async () => {
+    await renderApp(TRIP);
+    await pressChips('Oats');
+
+    await pressButton('Add');
+    await fillField('Item name', 'apples');
+    await pressButton('Save');
+
+    expect(screen.getByText('1 of 5 in the cart')).toBeVisible();
+  });
+
   it('keeps the checks when the store changes', async () => {
     await renderApp(TRIP);
     await pressChips('Oats');

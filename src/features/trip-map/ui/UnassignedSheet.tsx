@@ -1,13 +1,17 @@
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '@/shared/theme/tokens';
+import {Button} from '@/shared/ui/Button';
 import {Chip} from '@/shared/ui/Chip';
 import {Sheet} from '@/shared/ui/Sheet';
 
 import type {TripMapScreenModel} from '../model/useTripMapScreen';
 import {ItemChip} from './ItemChip';
+
+/** A sheet takes the height of its content, so it cannot virtualize rows. */
+const PAGE_SIZE = 30;
 
 export function UnassignedSheet({
   model,
@@ -15,6 +19,7 @@ export function UnassignedSheet({
   model: TripMapScreenModel;
 }): ReactElement {
   const {route, selectedAisle} = model;
+  const [rowCount, setRowCount] = useState(PAGE_SIZE);
 
   return (
     <Sheet
@@ -25,7 +30,7 @@ export function UnassignedSheet({
           : 'Tap an aisle on the map first to remember a find.'
       }
       onClose={model.closeSheet}>
-      {route.unassignedItems.map(item => (
+      {route.unassignedItems.slice(0, rowCount).map(item => (
         <View key={item.id} style={styles.row}>
           <ItemChip
             item={item}
@@ -43,6 +48,13 @@ export function UnassignedSheet({
           )}
         </View>
       ))}
+      {rowCount < route.unassignedItems.length && (
+        <Button
+          variant="text"
+          label="Show more"
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
     </Sheet>
   );
 }
