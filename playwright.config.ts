@@ -37,7 +37,7 @@ export default defineConfig({
   },
   projects: [
     {name: 'e2e', testMatch: '*.spec.ts'},
-    {name: 'benchmark', testMatch: 'screens.benchmark.ts', timeout: 900_000},
+    {name: 'benchmark', testMatch: 'screens.benchmark.ts', timeout: 300_000},
     ...PHONES.map(({name, viewport, fontScale}) => ({
       name: `screenshots-${name}`,
       metadata: {fontScale},

@@ -38,5 +38,5 @@ export function StepIntro({
 }
 
 const styles = StyleSheet.create({
-  intro: {alignItems: 'center', gap: spacing.xs},
+  intro: {gap: spacing.xs},
 });
