@@ -42,11 +42,11 @@ function pickFloorplan({
 }
 
 export function encodeLayoutJson(store: Store): string {
-  const document: LayoutDocument = {
+  const layoutDocument: LayoutDocument = {
     version: LAYOUT_VERSION,
     ...pickFloorplan(store),
   };
-  return JSON.stringify(document);
+  return JSON.stringify(layoutDocument);
 }
 
 function createImportedStore(
@@ -75,18 +75,18 @@ export function decodeLayout(layout: CommunityLayout): DecodedLayout {
     if (layout.layoutJson.length > MAX_LAYOUT_JSON_LENGTH) {
       return {status: 'invalid'};
     }
-    const document: LayoutDocument = JSON.parse(layout.layoutJson);
-    if (document.version > LAYOUT_VERSION) {
+    const layoutDocument: LayoutDocument = JSON.parse(layout.layoutJson);
+    if (layoutDocument.version > LAYOUT_VERSION) {
       return {status: 'newerVersion'};
     }
     // Checked first, because `validateStore` compares every pair of aisles.
     if (
-      document.version !== LAYOUT_VERSION ||
-      document.aisles.length > STORE_LIMITS.maxAisleCount
+      layoutDocument.version !== LAYOUT_VERSION ||
+      layoutDocument.aisles.length > STORE_LIMITS.maxAisleCount
     ) {
       return {status: 'invalid'};
     }
-    const store = createImportedStore(layout, pickFloorplan(document));
+    const store = createImportedStore(layout, pickFloorplan(layoutDocument));
     const isValid =
       storeSchema.isValidSync(store, {strict: true}) &&
       validateStore(store).length === 0;

@@ -117,6 +117,13 @@ describe('parseItemText tables', () => {
     expect(getSelectedLabels(text)).toEqual(['Milk, 2', 'Flour, 1 kg']);
   });
 
+  it('skips the header of a single column', () => {
+    expect(parseItemText('Item\nMilk').map(row => row.selected)).toEqual([
+      false,
+      true,
+    ]);
+  });
+
   it('reads the rows after an unclosed quotation mark', () => {
     expect(getSelectedLabels('Item\tQty', '"Milk\t2', 'Flour\t1 kg')).toContain(
       'Flour, 1 kg',

@@ -14,7 +14,7 @@ export const GROUP_LABEL = compileTable(`
   bakery, frozen(?: foods?)?, freezer, fridge, refrigerated, pantry,
   (?:canned|tinned)(?: goods)?, dry goods, household, personal care, other,
   misc(?:ellaneous)?, unassigned, aisle \\d{1,3}, breakfast, lunch, dinner,
-  groceries, grocery, shopping, to (?:buy|get), buy, need, today, tomorrow,
+  items?, groceries, grocery, shopping, to (?:buy|get), buy, need, today, tomorrow,
   (?:this|next) week(?:end)?, ${WEEKDAY}, aldi, asda, costco, kroger, lidl,
   morrisons, publix, safeway, sainsbury['’]?s, target, tesco, trader joe['’]?s,
   waitrose, walmart, wegmans, whole foods`);
