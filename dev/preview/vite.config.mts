@@ -29,7 +29,6 @@ export default defineConfig({
     inlineColorWheelImages,
     rnw({babel: {plugins: ['react-native-worklets/plugin']}}),
   ],
-  cacheDir: path.join(projectDirectory, 'build/vite-cache'),
   envPrefix: 'API_PORT',
   resolve: {tsconfigPaths: true},
   optimizeDeps: {rolldownOptions: {plugins: [inlineColorWheelImages]}},
