@@ -23,8 +23,6 @@ export const itemSchema = object({
 
 export type Item = InferType<typeof itemSchema>;
 
-export type ItemSource = Item['source'];
-
 /** The fields of an item that checking it leaves unchanged. */
 export type ItemDetails = Omit<Item, 'checked'>;
 

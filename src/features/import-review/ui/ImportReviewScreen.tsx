@@ -11,7 +11,7 @@ import {useImportReviewScreen} from '../model/useImportReviewScreen';
 import {ReviewFooter} from './ReviewFooter';
 import {ReviewItemRow} from './ReviewItemRow';
 import {ReviewMealFields} from './ReviewMealFields';
-import {UnsavedMealState} from './UnsavedMealState';
+import {UnsavedMealScreen} from './UnsavedMealScreen';
 
 export function ImportReviewScreen({
   route,
@@ -21,13 +21,11 @@ export function ImportReviewScreen({
 
   if (model.unsavedMealName) {
     return (
-      <Screen title="Items added">
-        <UnsavedMealState
-          mealName={model.unsavedMealName}
-          onSaveMeal={model.saveMealOnly}
-          onClose={model.closeImport}
-        />
-      </Screen>
+      <UnsavedMealScreen
+        mealName={model.unsavedMealName}
+        onSaveMeal={model.saveMealOnly}
+        onClose={model.closeImport}
+      />
     );
   }
 

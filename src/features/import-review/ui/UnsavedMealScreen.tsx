@@ -3,34 +3,43 @@ import type {ReactElement} from 'react';
 
 import {FREE_PLAN} from '@/entities/entitlement/model/plans';
 import {Button} from '@/shared/ui/Button';
+import {ButtonRow} from '@/shared/ui/ButtonRow';
 import {EmptyState} from '@/shared/ui/EmptyState';
+import {Screen} from '@/shared/ui/Screen';
 import {ScreenScrollView} from '@/shared/ui/ScreenScrollView';
 
-interface UnsavedMealStateProps {
+interface UnsavedMealScreenProps {
   mealName: string;
   onSaveMeal: () => void;
   onClose: () => void;
 }
 
 /** What a user sees after declining Pro for a meal whose items were added. */
-export function UnsavedMealState({
+export function UnsavedMealScreen({
   mealName,
   onSaveMeal,
   onClose,
-}: UnsavedMealStateProps): ReactElement {
+}: UnsavedMealScreenProps): ReactElement {
   return (
-    <ScreenScrollView>
-      <EmptyState
-        icon={ChefHat}
-        title="The items are on your list"
-        message={`${mealName} isn't saved, because the free plan holds ${FREE_PLAN.maxQuickMeals} Quick Meals.`}>
-        <Button label="Done" onPress={onClose} />
-        <Button
-          variant="secondary"
-          label="Save it with Pro"
-          onPress={onSaveMeal}
+    <Screen
+      title="Items added"
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label="Save it with Pro"
+            onPress={onSaveMeal}
+          />
+          <Button label="Done" onPress={onClose} />
+        </ButtonRow>
+      }>
+      <ScreenScrollView>
+        <EmptyState
+          icon={ChefHat}
+          title="The items are on your list"
+          message={`${mealName} isn't saved, because the free plan holds ${FREE_PLAN.maxQuickMeals} Quick Meals.`}
         />
-      </EmptyState>
-    </ScreenScrollView>
+      </ScreenScrollView>
+    </Screen>
   );
 }
