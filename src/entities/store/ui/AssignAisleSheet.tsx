@@ -5,6 +5,7 @@ import {useWindowDimensions} from 'react-native';
 
 import {CategoryTile} from '@/entities/category/ui/CategoryTile';
 import type {ItemDetails} from '@/entities/item/model/Item';
+import {getRectCenter} from '@/shared/lib/geometry';
 import {Button} from '@/shared/ui/Button';
 import {Chip} from '@/shared/ui/Chip';
 import {ChipGroup} from '@/shared/ui/ChipGroup';
@@ -59,6 +60,7 @@ export function AssignAisleSheet({
       ) : (
         <StoreCanvas
           gridSize={store}
+          focusPoint={currentAisle && getRectCenter(currentAisle.rect)}
           style={{height: Math.min(width, height / 2)}}>
           {cellSize => (
             <>
