@@ -213,7 +213,7 @@ describe('a gate', () => {
   it('continues the interrupted action after a purchase', async () => {
     await pressButton('Subscribe');
 
-    expect(screen.getByRole('radio', {name: 'Shortest'})).toBeChecked();
+    expect(screen.getByRole('radio', {name: /^Shortest, /})).toBeChecked();
   });
 
   it('does not run an abandoned action after a later purchase', async () => {
@@ -222,6 +222,6 @@ describe('a gate', () => {
     await pressButton('Subscribe');
     await pressButton('Back');
 
-    expect(screen.getByRole('radio', {name: 'Aisle order'})).toBeChecked();
+    expect(screen.getByRole('radio', {name: /^Aisle order, /})).toBeChecked();
   });
 });
