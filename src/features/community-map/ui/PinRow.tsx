@@ -5,10 +5,7 @@ import type {ReactElement} from 'react';
 import {useLocalCopy} from '@/entities/community-layout/model/useLocalCopy';
 import type {LayoutPin} from '@/shared/api/types';
 import {formatDistance} from '@/shared/lib/geography';
-import {joinLabelParts} from '@/shared/lib/text';
-import {Badge} from '@/shared/ui/Badge';
-import {IconTile} from '@/shared/ui/IconTile';
-import {ListRow} from '@/shared/ui/ListRow';
+import {LinkRow} from '@/shared/ui/LinkRow';
 
 interface PinRowProps {
   pin: LayoutPin;
@@ -22,21 +19,17 @@ export function PinRow({
   onPress,
 }: PinRowProps): ReactElement {
   const localCopy = useLocalCopy(pin.recordId);
-  const subtitle = localCopy ? `${pin.areaName} · In My stores` : pin.areaName;
-  const distance =
-    distanceMeters === undefined ? undefined : formatDistance(distanceMeters);
+  const details = [
+    distanceMeters !== undefined && formatDistance(distanceMeters),
+    pin.areaName,
+    localCopy && 'In My stores',
+  ];
 
   return (
-    <ListRow
+    <LinkRow
+      icon={localCopy ? Check : ShoppingBasket}
       title={pin.storeName}
-      subtitle={subtitle}
-      aria-label={joinLabelParts(
-        pin.storeName,
-        subtitle,
-        distance && `${distance} away`,
-      )}
-      leading={<IconTile icon={localCopy ? Check : ShoppingBasket} />}
-      trailing={distance !== undefined && <Badge label={distance} />}
+      subtitle={details.filter(Boolean).join(' · ')}
       onPress={() => onPress(pin)}
     />
   );
