@@ -59,8 +59,8 @@ test("a published layout appears on a second user's open map, who imports it and
   await tapControls(shopperPage, 'Open menu', 'History');
 
   await expect(
-    shopperPage.getByRole('button', {name: new RegExp(`^${branch.name}`)}),
-  ).toContainText('1 item');
+    shopperPage.getByRole('button', {name: `${branch.name}, 1 item`}),
+  ).toBeVisible();
   await shopperPage.close();
 });
 

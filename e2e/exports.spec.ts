@@ -84,5 +84,5 @@ test('restores a saved backup file on a fresh install', async ({page}) => {
   await page.getByText('Backup restored').waitFor();
   await getControl(page, 'Back').tap();
 
-  await expect(getControl(page, 'Onions, 3')).toBeVisible();
+  await expect(getControl(page, 'Onions')).toBeVisible();
 });

@@ -31,7 +31,7 @@ test('keeps a meal imported from text after a relaunch', async ({page}) => {
   await getControl(page, 'Save as a Quick Meal').tap();
   await getControl(page, 'Meal name').fill('Omelette');
   await getControl(page, 'Confirm').tap();
-  await expect(getControl(page, 'Onions, 2')).toContainText('for Omelette');
+  await expect(getControl(page, 'Onions, for Omelette, 2')).toBeVisible();
 
   await page.reload();
   await getControl(page, 'Add').tap();

@@ -3,6 +3,8 @@ import type {Locator, Page} from '@playwright/test';
 import type {Point} from '@/shared/lib/geometry';
 
 const MOVE_STEP_COUNT = 10;
+/** Releasing in motion starts a fling, and Chromium ignores a tap that stops one. */
+const HOLD_BEFORE_RELEASE_MS = 200;
 const LONG_PRESS_MS = 900;
 
 export async function getCenter(locator: Locator): Promise<Point> {
@@ -27,6 +29,7 @@ export async function moveFingers(
       })),
     });
   }
+  await page.waitForTimeout(HOLD_BEFORE_RELEASE_MS);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
